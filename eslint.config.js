@@ -1,0 +1,82 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+// A layer imports only from the layers after it.
+const LAYERS = [
+  'navigation',
+  'data',
+  'screens',
+  'hooks',
+  'context',
+  'services',
+  'components',
+  'styles',
+  'core',
+  'helpers',
+];
+const layerZones = LAYERS.slice(1).map((layer, above) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, above + 1).map((name) => `./src/${name}`),
+}));
+
+const missingInHermes = 'Hermes lacks this.';
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '**/.data/', 'android/', 'ios/', 'test-results/', 'playwright-report/']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: ['./src', './server', './rules', './App.js', './index.js'],
+              from: ['./dev', './test', './bench'],
+            },
+            { target: ['./src', './rules'], from: './server' },
+            { target: ['./server', './rules'], from: './src' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**', 'rules/**', 'App.js', 'index.js', 'i18n.js'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'isWellFormed', 'toWellFormed'].map((property) => ({ property, message: missingInHermes })),
+        ...Object.entries({
+          Object: ['groupBy'],
+          Map: ['groupBy'],
+          Array: ['fromAsync'],
+          Intl: [
+            'DisplayNames',
+            'DurationFormat',
+            'ListFormat',
+            'Locale',
+            'PluralRules',
+            'RelativeTimeFormat',
+            'Segmenter',
+          ],
+        }).flatMap(([object, names]) => names.map((property) => ({ object, property, message: missingInHermes }))),
+        { property: 'toLocaleUpperCase', message: 'Phones differ on Greek accents: write capitals literally.' },
+      ],
+    },
+  },
+  {
+    files: ['server/**', 'dev/**', 'test/**', 'bench/**', 'plugins/**', '*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+  // Playwright names its fixtures' callback `use`, which is no React hook.
+  { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

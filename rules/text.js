@@ -1,0 +1,39 @@
+// Control characters and broken surrogate pairs, which PostgreSQL and spreadsheets cannot hold.
+const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/gu;
+
+const LATIN_LOOKALIKES = 'abezhikmnoptyx';
+const GREEK_TWINS = 'αβεζηικμνορτυχ';
+const TWIN_OF = { ς: 'σ', ...Object.fromEntries([...LATIN_LOOKALIKES].map((letter, at) => [letter, GREEK_TWINS[at]])) };
+const HAS_TWIN = new RegExp(`[ς${LATIN_LOOKALIKES}]`, 'g');
+
+export const isStorableText = (text) => text.search(UNSTORABLE) === -1;
+
+/** Typed or pasted text as it is stored: trimmed, with plain line breaks. */
+export const cleanText = (typed) =>
+  (typed ?? '')
+    .replace(/\r\n?|[\v\f]/g, '\n')
+    .replace(UNSTORABLE, '')
+    .trim();
+
+/** Text as it is compared: no case, accents, final sigma, extra spaces or Latin twins of Greek capitals. */
+export const foldText = (text) =>
+  cleanText(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(HAS_TWIN, (letter) => TWIN_OF[letter])
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const utf8Length = (text) => new TextEncoder().encode(text).length;
+
+/** Users' text as one part of a file name that every system accepts. */
+export function fileNamePart(text) {
+  const plain = cleanText(text).replace(/[\s\p{Cf}<>:"/\\|?*%#]+/gu, ' ');
+  return (
+    [...plain]
+      .slice(0, 50)
+      .join('')
+      .replace(/^[. ]+|[. ]+$/g, '') || '_'
+  );
+}

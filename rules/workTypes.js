@@ -1,0 +1,1 @@
+export const WORK_TYPES = Object.freeze(['breakdown', 'installation', 'upgrade', 'maintenance', 'training']);

@@ -1,0 +1,6 @@
+import { Text, useTheme } from 'react-native-paper';
+
+export default function QuietText({ style, ...props }) {
+  const { colors } = useTheme();
+  return <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...props} />;
+}

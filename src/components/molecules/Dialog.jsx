@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal, Text } from 'react-native-paper';
+import { spacing } from '../../core/theme.js';
+import layout from '../../styles/layout.js';
+import Card from '../atoms/Card.jsx';
+
+/** A titled dialog that stays above the keyboard. Its children scroll, and its `actions` stack beneath them. */
+export default function Dialog({ visible = true, title, actions, onDismiss, children }) {
+  const { t } = useTranslation();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  if (!visible) return null;
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={{ paddingBottom: keyboardHeight }}
+        contentContainerStyle={styles.frame}
+      >
+        <Card role="dialog" aria-modal aria-label={title} style={[layout.shrink, styles.card]}>
+          <Text role="heading" aria-level={2} variant="titleLarge" style={styles.inset}>
+            {title}
+          </Text>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.stack, styles.inset]}>
+            {children}
+          </ScrollView>
+          {actions && <View style={[styles.actions, styles.inset]}>{actions}</View>}
+        </Card>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '90%', maxWidth: 420, maxHeight: '92%', alignSelf: 'center' },
+  card: { paddingTop: spacing.xl, paddingBottom: spacing.lg, gap: spacing.md },
+  inset: { paddingHorizontal: spacing.xl },
+  actions: { gap: spacing.xs, marginTop: spacing.sm },
+});

@@ -1,0 +1,5 @@
+import useServices from './useServices.js';
+
+export default function useDevice() {
+  return useServices().device;
+}

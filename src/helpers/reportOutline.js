@@ -14,7 +14,7 @@ export default function reportOutline(content) {
   const factsOf = (values) =>
     Object.entries(values)
       .filter(([, value]) => value)
-      .map(([key, value]) => ({ label: t(`pdf.${key}`), value }));
+      .map(([key, value]) => ({ key, label: t(`pdf.${key}`), value }));
   const tableOf = (key, columns, rows) => ({
     key,
     title: t(`pdf.${key}`),

@@ -1,1 +1,2 @@
-export {};
+export { default as ReviewScreen } from './ReviewScreen.jsx';
+export { default as SignatureScreen } from './SignatureScreen.jsx';

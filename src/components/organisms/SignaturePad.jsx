@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { radius, spacing, themes } from '../../core/theme.js';
+import scaleToFit from '../../helpers/scaleToFit.js';
+import { boundsOf } from '../../helpers/strokes.js';
+import layout from '../../styles/layout.js';
+import MeasuredView from '../atoms/MeasuredView.jsx';
+import InkCanvas from '../molecules/InkCanvas.jsx';
+
+const PEN_WIDTH = 3;
+// The pad is white paper at night too.
+const onPaper = themes.light.colors;
+
+/** Below 1 only when the pad has turned or shrunk since the strokes were made. */
+function scaleToShow(strokes, size) {
+  const { right, bottom } = boundsOf(strokes);
+  return Math.min(1, scaleToFit({ width: right, height: bottom }, size));
+}
+
+/** Fills the room it is given. An `error` takes the hint's place, so the pad never moves under the finger. */
+export default function SignaturePad({ strokes, error, onStroke }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const pen = useMemo(() => ({ color: colors.ink, width: PEN_WIDTH }), [colors.ink]);
+
+  return (
+    <View style={[styles.pad, { backgroundColor: colors.paper, borderColor: error ? colors.danger : colors.outline }]}>
+      <View style={[styles.guide, { borderColor: onPaper.outline }]}>
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant={error ? 'titleSmall' : 'bodyMedium'}
+          style={[styles.hint, { color: error ? onPaper.danger : onPaper.onSurfaceVariant }]}
+        >
+          {error || t('signing.signature.hint')}
+        </Text>
+      </View>
+      <MeasuredView style={layout.fill}>
+        {(size) => (
+          <InkCanvas
+            size={size}
+            scale={scaleToShow(strokes, size)}
+            strokes={strokes}
+            pen={pen}
+            label={t('signing.signature.pad')}
+            onStroke={onStroke}
+          />
+        )}
+      </MeasuredView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { flex: 1, borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
+  guide: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: 0,
+    minHeight: '28%',
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+  },
+  hint: { textAlign: 'center' },
+});

@@ -15,15 +15,12 @@ export const cleanText = (typed) =>
     .replace(UNSTORABLE, '')
     .trim();
 
-/** Text as it is compared: no case, accents, final sigma, extra spaces or Latin twins of Greek capitals. */
-export const foldText = (text) =>
-  cleanText(text)
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replace(HAS_TWIN, (letter) => TWIN_OF[letter])
-    .replace(/\s+/g, ' ')
-    .trim();
+/** Text as lists order it: no case, accents or extra spaces, and each alphabet kept apart. */
+export const sortKeyOf = (text) =>
+  cleanText(text).normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '').replace(/\s+/g, ' ').trim();
+
+/** Text as it is compared: also without final sigma, and with Latin twins of Greek capitals read as Greek. */
+export const foldText = (text) => sortKeyOf(text).replace(HAS_TWIN, (letter) => TWIN_OF[letter]);
 
 export const utf8Length = (text) => new TextEncoder().encode(text).length;
 

@@ -1,0 +1,12 @@
+export function createListeners() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    notify: (...values) => [...listeners].forEach((listener) => listener(...values)),
+  };
+}

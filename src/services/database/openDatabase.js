@@ -1,0 +1,73 @@
+import { Mutex } from 'async-mutex';
+import { createListeners } from '../../helpers/listeners.js';
+import { migrate } from './migrate.js';
+import { inTransaction, statementsOn } from './statements.js';
+
+export const DATABASE_NAME = 'fieldslip.db';
+
+// FULL keeps an issued number through a power cut. secure_delete leaves no trace of an erased customer.
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -16000;`;
+
+async function connect(sqlite) {
+  const connection = await sqlite.open(DATABASE_NAME);
+  try {
+    await connection.execAsync(PRAGMAS);
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+}
+
+/**
+ * The one connection, behind one queue, so that an autosave never lands inside another caller's transaction.
+ * Inside `transaction`, use only its `tx`: a call on the database itself would wait for ever.
+ */
+export async function openDatabase(sqlite) {
+  const queue = new Mutex();
+  const listeners = createListeners();
+  let connection = await connect(sqlite);
+
+  async function inTurn(work) {
+    let hasChanged = false;
+    const result = await queue.runExclusive(async () => {
+      connection ??= await connect(sqlite);
+      return work(statementsOn(connection, () => (hasChanged = true)));
+    });
+    if (hasChanged) listeners.notify();
+    return result;
+  }
+
+  return {
+    all: (sql, params) => inTurn((statements) => statements.all(sql, params)),
+    first: (sql, params) => inTurn((statements) => statements.first(sql, params)),
+    run: (sql, params) => inTurn((statements) => statements.run(sql, params)),
+    transaction: (work) => inTurn((tx) => inTransaction(connection, () => work(tx))),
+
+    /** Several reads with no write between them. */
+    snapshot: inTurn,
+
+    /** Hears of each committed write that changed a row. */
+    subscribe: listeners.subscribe,
+
+    /** Drops the copies of erased rows that the write-ahead log still holds. */
+    purgeLog: () => inTurn(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
+
+    /** Deletes the database's files. The next query finds an empty one. */
+    destroy: () =>
+      inTurn(async () => {
+        await connection.closeAsync();
+        connection = null;
+        await sqlite.remove(DATABASE_NAME);
+      }),
+
+    notify: listeners.notify,
+  };
+}

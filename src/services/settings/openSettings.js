@@ -1,0 +1,51 @@
+import { Mutex } from 'async-mutex';
+import { createListeners } from '../../helpers/listeners.js';
+
+const STORAGE_KEY = 'settings';
+export const SETTINGS_FOLDER = 'settings';
+
+const DEFAULTS = Object.freeze({
+  technicianName: '',
+  signaturePath: null,
+  dictationLanguage: 'el',
+  leadMinutes: 60,
+  language: 'system',
+  theme: 'system',
+  activeCompanyId: null,
+  lastBackupAt: null,
+});
+
+/** The user's settings, read once. A change shows only after it is stored. */
+export async function openSettings({ keyValue, files, newId }) {
+  const queue = new Mutex();
+  const listeners = createListeners();
+  let current = { ...DEFAULTS, ...JSON.parse(await keyValue.getItem(STORAGE_KEY)) };
+
+  function show(settings) {
+    current = settings;
+    listeners.notify();
+  }
+
+  const update = (changes) =>
+    queue.runExclusive(async () => {
+      const settings = { ...current, ...changes };
+      await keyValue.setItem(STORAGE_KEY, JSON.stringify(settings));
+      show(settings);
+    });
+
+  return {
+    get: () => current,
+    subscribe: listeners.subscribe,
+    update,
+    forget: () => show(DEFAULTS),
+
+    /** Stores the default signature's PNG, or removes it for null. */
+    async setSignature(png) {
+      const earlierPath = current.signaturePath;
+      const signaturePath = png && `${SETTINGS_FOLDER}/signature-${newId()}.png`;
+      if (png) await files.write(signaturePath, png);
+      await update({ signaturePath });
+      if (earlierPath) await files.remove(earlierPath);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { normalizeVat } from '@fieldslip/rules';
+import AppError from '../../helpers/AppError.js';
+import { PAGE_SIZE, pageOf, wordsFilter } from '../database/paging.js';
+import { readSummaries } from '../history/summaries.js';
+import { draftSummary, readDraftForms } from '../reports/createDrafts.js';
+import { eraseReports } from '../reports/eraseReports.js';
+import { customerContent } from '../reports/formContent.js';
+import { customerFormSchema } from './customerFormSchema.js';
+import { CUSTOMER_COLUMNS, customerRow, findByVat, matchCustomer, readCustomer } from './customerRows.js';
+
+/** The stored customer that a draft's form means, or null. */
+export const customerOfForm = (tx, companyId, form) =>
+  matchCustomer(tx, companyId, customerContent(form.customer), form.customerId);
+
+async function requireCustomer(tx, id) {
+  const customer = await readCustomer(tx, id);
+  if (!customer) throw new AppError('errors.customerGone');
+  return customer;
+}
+
+async function belongingsOf(tx, id) {
+  const { companyId } = await requireCustomer(tx, id);
+  const drafts = [];
+  for (const draft of await readDraftForms(tx, companyId)) {
+    if ((await customerOfForm(tx, companyId, draft.form))?.id === id) drafts.push(draftSummary(draft));
+  }
+  return [...drafts, ...(await readSummaries(tx, 'WHERE customerId = ? ORDER BY summary.arrivalAt DESC', [id]))];
+}
+
+// A correction can move one visit of a case to another customer, who then keeps the case.
+const handOverSharedCases = (tx, id) =>
+  tx.run(
+    `UPDATE cases SET customerId = kept.customerId, title = kept.title FROM report_summaries AS kept
+     WHERE cases.customerId = ? AND kept.companyId = cases.companyId AND kept.caseId = cases.id`,
+    [id],
+  );
+
+export function createCustomers({ database, draftStore, trash }) {
+  return {
+    get: (id) => readCustomer(database, id),
+    findByVat: (companyId, typed) => findByVat(database, companyId, normalizeVat(typed)),
+
+    async search({ companyId, query, cursor, limit = PAGE_SIZE }) {
+      const words = wordsFilter('searchText', query);
+      const rows = await database.all(
+        `SELECT ${CUSTOMER_COLUMNS}, sortKey,
+                (SELECT count(*) FROM cases WHERE customerId = customers.id) AS cases,
+                (SELECT count(*) FROM cases WHERE customerId = customers.id AND status = 'open') AS openCases,
+                (SELECT max(arrivalAt) FROM report_summaries WHERE customerId = customers.id) AS lastVisitAt
+         FROM customers WHERE companyId = ? AND (sortKey, id) > (?, ?) ${words.sql} ORDER BY sortKey, id LIMIT ?`,
+        [companyId, ...(cursor ?? ['', '']), ...words.params, limit + 1],
+      );
+      return pageOf(rows, limit, ({ sortKey, id }) => [sortKey, id]);
+    },
+
+    /** Changes the customer's record. Signed reports keep the details that they were signed with. */
+    edit: (id, values) =>
+      database.transaction(async (tx) => {
+        const details = customerContent(await customerFormSchema.validate(values));
+        const holder = await findByVat(tx, (await requireCustomer(tx, id)).companyId, details.vatNumber);
+        if (holder && holder.id !== id) throw new AppError('errors.vatTaken', { values: { name: holder.name } });
+        await tx.update('customers', id, customerRow(details));
+      }),
+
+    /** The drafts and reports that erasing the customer would take with them. */
+    belongings: (id) => database.snapshot((tx) => belongingsOf(tx, id)),
+
+    erase: (id) =>
+      draftStore.inTurn(async () => {
+        await database.transaction(async (tx) => {
+          await eraseReports({ tx, trash }, await belongingsOf(tx, id));
+          await handOverSharedCases(tx, id);
+          await tx.run('DELETE FROM customers WHERE id = ?', [id]);
+          await trash.addCachedCopies(tx);
+        });
+        await trash.empty();
+        await database.purgeLog();
+      }),
+  };
+}

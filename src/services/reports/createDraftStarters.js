@@ -1,0 +1,109 @@
+import { toTimestamp } from '@fieldslip/rules';
+import AppError from '../../helpers/AppError.js';
+import { requireActiveCompany } from '../companies/companyRows.js';
+import { matchCustomer, readCustomer } from '../customers/customerRows.js';
+import { latestVisitId } from '../history/summaries.js';
+import { blankForm, continuationFields, correctionFields, customerFields, taskFields } from './draftForms.js';
+import { customerContent } from './formContent.js';
+import { newReportPath } from './reportFiles.js';
+import { readSignedReport } from './signedReports.js';
+
+async function requireReport(tx, id, { correction }) {
+  const report = await readSignedReport(tx, id);
+  if (!report) throw new AppError('errors.reportGone');
+  if (correction && report.isReplaced)
+    throw new AppError('errors.alreadyCorrected', { values: { number: report.number } });
+  return report;
+}
+
+/** The ways a draft begins: blank, for a customer, for a task, or from a signed report. */
+export function createDraftStarters({ database, device, draftStore }) {
+  const { newId } = device;
+
+  async function insertDraft(tx, { companyId, caseId, previousReportId, taskId }, fields) {
+    await requireActiveCompany(tx, companyId);
+    const [id, now] = [newId(), device.now()];
+    const createdAt = toTimestamp(now);
+    await tx.insert('reports', { id, companyId, caseId: caseId ?? newId(), previousReportId, taskId, createdAt });
+    await tx.insert('drafts', { reportId: id, form: JSON.stringify({ ...blankForm(now), ...fields }) });
+    return id;
+  }
+
+  const carriedOver = async (tx, report) =>
+    continuationFields(report, await readCustomer(tx, report.customerId), newId);
+
+  // A correction has its own files, so that it stays whole if the original is erased.
+  async function copyPhotos(draftId, { document, images }) {
+    const photos = [];
+    for (const [position, { id, takenAt, caption }] of document.photos.entries()) {
+      const [path, printPath] = ['photo.jpg', 'print.jpg'].map((name) => newReportPath(device, draftId, name));
+      await device.files.copy(images.photos[position].path, path);
+      await device.files.copy(images.photos[position].printPath, printPath);
+      const { width, height } = images.photos[position];
+      photos.push({ id, takenAt, caption, path, printPath, originalPath: path, width, height, marks: [] });
+    }
+    return photos;
+  }
+
+  /** Starts a continuation over, as a copy of the report that it corrects or as a plain next visit. */
+  const setCorrection = (id, correction) =>
+    draftStore.withOpenDraft(id, async (draft) => {
+      if (draft.isCorrection === correction) return;
+      const report = await requireReport(database, draft.previous?.id, { correction });
+      const fields = correction
+        ? { ...correctionFields(report, newId), photos: await copyPhotos(id, report) }
+        : await carriedOver(database, report);
+      const remarks = correction ? report.document.customerRemarks : '';
+      await database.transaction(async (tx) => {
+        await draftStore.writeForm(tx, id, { ...blankForm(device.now()), ...fields });
+        await tx.run('UPDATE drafts SET isCorrection = ?, customerRemarks = ? WHERE reportId = ?', [
+          correction,
+          remarks,
+          id,
+        ]);
+      });
+    });
+
+  return {
+    setCorrection,
+
+    /** A draft in a new case. */
+    start: ({ companyId, customerId }) =>
+      database.transaction(async (tx) => {
+        const customer = await readCustomer(tx, customerId);
+        return insertDraft(tx, { companyId }, customer && customerFields(customer));
+      }),
+
+    async continueFrom(reportId, { correction = false } = {}) {
+      const id = await database.transaction(async (tx) => {
+        const report = await requireReport(tx, reportId, { correction });
+        const links = { companyId: report.companyId, caseId: report.caseId, previousReportId: reportId };
+        return insertDraft(tx, links, await carriedOver(tx, report));
+      });
+      if (correction) await setCorrection(id, true);
+      return id;
+    },
+
+    /** The task's one draft, started now if there is none. */
+    startForTask: (companyId, taskId) =>
+      database.transaction(async (tx) => {
+        const ids = [companyId, taskId];
+        const begun = await tx.first(
+          `SELECT id FROM reports WHERE companyId = ? AND taskId = ? AND status = 'draft'`,
+          ids,
+        );
+        if (begun) return begun.id;
+        const task = await tx.first(
+          `SELECT * FROM assigned_tasks WHERE companyId = ? AND id = ? AND status = 'open'`,
+          ids,
+        );
+        if (!task) throw new AppError('errors.taskGone');
+
+        const previous = await readSignedReport(tx, await latestVisitId(tx, companyId, task.caseId));
+        const details = customerContent({ ...task, name: task.customerName });
+        const customer = await matchCustomer(tx, companyId, details, previous?.customerId);
+        const fields = { ...(previous && (await carriedOver(tx, previous))), ...taskFields(task, customer) };
+        return insertDraft(tx, { companyId, caseId: task.caseId, previousReportId: previous?.id, taskId }, fields);
+      }),
+  };
+}

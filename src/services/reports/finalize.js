@@ -1,0 +1,78 @@
+import { reportSchema, toTimestamp } from '@fieldslip/rules';
+import AppError from '../../helpers/AppError.js';
+import { requireActiveCompany } from '../companies/companyRows.js';
+import { nextFreeNumber } from '../companies/numbering.js';
+import { fileUnderCase } from '../customers/caseRows.js';
+import { rememberCustomer } from '../customers/customerRows.js';
+import { draftImages } from './createDraftStore.js';
+import { refuseUnready } from './draftChecks.js';
+import { finalizeProblems } from './formProblems.js';
+import { imagePaths, newReportPath, reportFolder } from './reportFiles.js';
+import { storeSignedReport } from './signedReports.js';
+
+/** The draft's images, all in its own folder: the default signature is copied in from Settings. */
+async function gatherImages(device, draft) {
+  const images = draftImages(draft);
+  if (!draft.signatures.technician.isDefault) return images;
+  const technician = newReportPath(device, draft.id, 'technician.png');
+  await device.files.copy(images.signatures.technician, technician);
+  return { ...images, signatures: { ...images.signatures, technician } };
+}
+
+const documentOf = ({ frozenContent, signatures: { customer, technician } }, numbering, signedAt) => ({
+  ...frozenContent,
+  ...numbering,
+  signatures: [
+    { role: 'customer', signerName: customer.signerName, signedAt: customer.signedAt },
+    { role: 'technician', signerName: frozenContent.technician, signedAt: technician.signedAt ?? signedAt },
+  ],
+  signedAt,
+});
+
+async function completeTask(tx, { companyId, taskId }) {
+  await tx.run(`UPDATE assigned_tasks SET status = 'done' WHERE companyId = ? AND id = ?`, [companyId, taskId]);
+  await tx.run('INSERT OR IGNORE INTO owed_completions (companyId, taskId) VALUES (?, ?)', [companyId, taskId]);
+}
+
+/**
+ * Turns a draft with both signatures into a signed report. Its files are in place first; one transaction then takes the
+ * number, stores the document and notes what the office is owed. A second tap finds the report and answers the same.
+ */
+export const finalize = ({ database, device, draftStore, trash }, id) =>
+  draftStore.inTurn(async () => {
+    const draft = await draftStore.read(id);
+    if (!draft) {
+      const signed = await database.first('SELECT number FROM reports WHERE id = ?', [id]);
+      if (!signed) throw new AppError('errors.draftGone');
+      return { id, number: signed.number };
+    }
+    const { companyId, form, createdAt } = draft;
+    refuseUnready(draft, finalizeProblems(form, draft.signatures));
+    const images = await gatherImages(device, draft);
+    const unusedFiles = await trash.strays(reportFolder(id), imagePaths(images));
+
+    const number = await database.transaction(async (tx) => {
+      const company = await requireActiveCompany(tx, companyId);
+      const numbering = await nextFreeNumber(tx, company);
+      const document = reportSchema.validateSync(documentOf(draft, numbering, toTimestamp(device.now())));
+      const customer = { companyId, details: document.customer, pickedId: form.customerId };
+      const report = {
+        companyId,
+        customerId: await rememberCustomer(tx, customer, device.newId),
+        status: 'signed',
+        uploadState: company.portalEnabled ? 'pending' : 'none',
+        createdAt,
+        document,
+        images,
+        colleagueIds: form.colleagues.map((colleague) => colleague.id),
+      };
+      await storeSignedReport(tx, report, device.newId);
+      await fileUnderCase(tx, report);
+      await tx.update('companies', companyId, { nextNumber: numbering.sequence + 1 });
+      if (draft.taskId) await completeTask(tx, draft);
+      await trash.add(tx, unusedFiles);
+      return document.number;
+    });
+    await trash.empty();
+    return { id, number };
+  });

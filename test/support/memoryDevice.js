@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { createListeners } from '../../src/helpers/listeners.js';
+import { createMemoryFiles } from './memoryFiles.js';
+import { createMemoryImages } from './memoryImages.js';
+import { createNodeSqlite } from './nodeSqlite.js';
+
+function createKeyValue() {
+  const stored = new Map();
+  return {
+    stored,
+    getItem: async (key) => stored.get(key) ?? null,
+    setItem: async (key, value) => void stored.set(key, value),
+    removeItem: async (key) => void stored.delete(key),
+    clear: async () => stored.clear(),
+  };
+}
+
+function createNetwork() {
+  const { subscribe, notify } = createListeners();
+  let isConnected = true;
+  return {
+    subscribe,
+    isConnected: async () => isConnected,
+    setConnected(value) {
+      isConnected = value;
+      notify(value);
+    },
+  };
+}
+
+function createReminders() {
+  const taps = createListeners();
+  const scheduled = new Map();
+  const reminders = {
+    scheduled,
+    shownAtOnce: [],
+    answer: 'granted',
+    tap: taps.notify,
+    subscribeToTaps: taps.subscribe,
+    permission: async () => reminders.answer,
+    requestPermission: async () => reminders.answer,
+    async schedule(reminder) {
+      if (reminder.at) scheduled.set(reminder.id, reminder);
+      else reminders.shownAtOnce.push(reminder);
+    },
+    scheduledIds: async () => [...scheduled.keys()],
+    cancel: async (id) => void scheduled.delete(id),
+    cancelAll: async () => scheduled.clear(),
+  };
+  return reminders;
+}
+
+/**
+ * A phone's device for Node: a real SQLite, and everything else in memory. It outlives the services built on it, as a
+ * phone outlives the app. With `folder`, the database is a file there. Set `clock` to a Date to stop time.
+ */
+export function createMemoryDevice({ folder } = {}) {
+  const files = createMemoryFiles();
+  const appStates = createListeners();
+  const shared = [];
+  const device = {
+    platform: 'android',
+    appVersion: '1.0.0',
+    clock: null,
+    now: () => new Date(device.clock ?? Date.now()),
+    newId: () => randomUUID(),
+    sqlite: createNodeSqlite(folder),
+    keyValue: createKeyValue(),
+    files,
+    images: createMemoryImages(files),
+    printer: {
+      cssPageMargin: '0',
+      toPdf: async (html) => files.addTemporary(Buffer.from(`%PDF-1.4\n${html}\n%%EOF\n`)),
+    },
+    sharing: {
+      shared,
+      share: async (path, options) => void shared.push({ path, bytes: await files.read(path), ...options }),
+    },
+    network: createNetwork(),
+    appState: { subscribe: appStates.subscribe, set: appStates.notify },
+    reminders: createReminders(),
+  };
+  return device;
+}

@@ -41,10 +41,14 @@ const constant = {
   onTopBarVariant: '#C5D4EC',
   paper: '#FFFFFF',
   ink: '#102C54',
+  pencil: '#4D596C',
   stage: '#000000',
   onStage: '#FFFFFF',
   backdrop: 'rgba(5, 10, 20, 0.6)',
 };
+
+/** The pens that mark a photo. */
+export const markColors = { red: '#FF2D20', yellow: '#FFE100', green: '#14D95A', blue: '#1E6BFF' };
 
 const light = {
   topBar: '#102C54',

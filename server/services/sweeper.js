@@ -1,0 +1,33 @@
+import { isUuid } from '../database/ids.js';
+
+const BATCH = 500;
+
+/** Removes files that no report owns. Any number of instances may do so at once. */
+export function createSweeper({ config, database: { DiscardedFile, Report }, files }) {
+  async function removeDiscarded() {
+    for (;;) {
+      const batch = await DiscardedFile.findAll({ limit: BATCH, order: ['fileKey'], raw: true });
+      if (batch.length === 0) return;
+      await files.removeForGood(batch);
+      await DiscardedFile.destroy({ where: { fileKey: batch.map(({ fileKey }) => fileKey) } });
+    }
+  }
+
+  async function removeBrokenUploads() {
+    // Twice the longest request, so that no instance can still be receiving it.
+    const marked = await files.markedBefore(Date.now() - 2 * config.limits.requestMs);
+    for (const fileKey of marked.filter(isUuid)) {
+      const wasStored = (await Report.count({ where: { fileKey } })) > 0;
+      await (wasStored ? files.unmark(fileKey) : files.abandon(fileKey));
+    }
+  }
+
+  return {
+    removeDiscarded,
+
+    async sweep() {
+      await removeDiscarded();
+      await removeBrokenUploads();
+    },
+  };
+}

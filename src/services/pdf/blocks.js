@@ -27,7 +27,7 @@ export const panel = ({ title, headline, facts }) => markup`
 <div class="panel">
   <h2>${title}</h2>
   <p class="headline typed">${headline}</p>
-  <dl>${facts.map(({ label, value }) => markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl>
+  <dl>${facts.map(({ key, label, value }) => markup`<dt>${label}</dt><dd class="${key}">${value}</dd>`)}</dl>
 </div>`;
 
 export const passage = ({ label, value }) =>
@@ -45,7 +45,7 @@ export function table({ title, columns, rows }) {
 
 const figure = ({ label, caption, jpeg }) => markup`
 <figure>
-  <div class="frame">${picture('jpeg', jpeg, { alt: label })}</div>
+  ${picture('jpeg', jpeg, { alt: label })}
   <figcaption><span>${label}</span> <span class="typed">${caption}</span></figcaption>
 </figure>`;
 

@@ -6,7 +6,7 @@ const PRINT_DPI = 205;
 const PRINT_QUALITY = 0.75;
 
 /** The most room that one photo takes in the PDF's two columns. */
-export const PHOTO_BOX_MM = Object.freeze({ width: 86, height: 70 });
+export const PHOTO_BOX_MM = Object.freeze({ width: 88, height: 66 });
 
 /** Options for `images.render` that leave a photo as many pixels as its place in the PDF can show. */
 export function printCopyOptions({ width, height }) {

@@ -30,6 +30,9 @@ export default function reportHtml(report, pictures, { pageMargin }) {
     label: t(`signature.${role}`),
     png: pictures.signatures[role],
   });
+  // Photos follow the signatures, so that an ordinary report is signed on the page that describes the work.
+  const photos = outline.photos.map((photo) => ({ ...photo, jpeg: pictures.photos[photo.id] }));
+  const acceptance = [t('acceptance'), photos.length > 0 && ` ${t('photosFollow', { count: photos.length })}`];
 
   return markup`<!DOCTYPE html>
 <html lang="${report.language}">
@@ -48,12 +51,9 @@ export default function reportHtml(report, pictures, { pageMargin }) {
   ${outline.work.map(passage)}
   ${note(outline.followUp)}
   ${outline.tables.map(table)}
-  ${gallery({
-    title: t('photos'),
-    photos: outline.photos.map((photo) => ({ ...photo, jpeg: pictures.photos[photo.id] })),
-  })}
   ${passage({ label: t('remarks'), value: report.customerRemarks })}
-  ${unsigned || signatureBlock({ title: name, acceptance: t('acceptance'), signers: SIGNER_ROLES.map(signerOf) })}
+  ${unsigned || signatureBlock({ title: name, acceptance, signers: SIGNER_ROLES.map(signerOf) })}
+  ${gallery({ title: t('photos'), photos })}
 </body>
 </html>`.source;
 }

@@ -46,20 +46,20 @@ h1 { font-size: 9pt; font-weight: 700; color: ${QUIET}; }
 .headline { margin-bottom: 1.5mm; font-size: 11.5pt; line-height: 1.3; font-weight: 700; color: ${NAVY}; }
 dl { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: 0.6mm 4mm; align-items: baseline; }
 dt { font-size: 8.5pt; color: ${QUIET}; }
+.total { font-weight: 700; }
 
 section { margin-top: 5mm; }
 h2 { margin-bottom: 1.5mm; padding-bottom: 1mm; border-bottom: 0.25mm solid ${NAVY}; font-size: 10.5pt; color: ${NAVY}; break-after: avoid; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 1.1mm 4mm 1.1mm 0; border-bottom: 0.2mm solid ${HAIRLINE}; text-align: left; vertical-align: top; }
 th { padding-top: 0; font-size: 8.5pt; font-weight: 400; color: ${QUIET}; }
-.serial { width: 38%; }
+.serial { width: 41%; }
 .code { width: 23%; }
-.quantity { width: 15%; padding-right: 0; text-align: right; }
+.quantity { width: 18%; padding-right: 0; text-align: right; }
 
-.pair { display: flex; justify-content: space-between; padding-top: 2mm; }
-figure { width: 48.9%; }
-.frame { display: flex; align-items: center; justify-content: center; height: ${PHOTO_BOX_MM.height}mm; background: ${TINT}; }
-.frame img { width: 100%; max-width: ${PHOTO_BOX_MM.width}mm; height: 100%; object-fit: contain; }
+.pair { display: flex; justify-content: space-between; padding: 1.5mm 0; }
+figure { width: 48.9%; max-width: ${PHOTO_BOX_MM.width}mm; }
+figure img { display: block; width: 100%; height: ${PHOTO_BOX_MM.height}mm; object-fit: contain; background: ${TINT}; }
 figcaption { padding-top: 1mm; font-size: 8.5pt; }
 figcaption span:first-child { margin-right: 1.5mm; color: ${QUIET}; }
 

@@ -1,0 +1,16 @@
+import { markedJpeg } from '../../core/inkImages.js';
+import useAction from '../useAction.js';
+import useStrokes from './useStrokes.js';
+
+/** A photo's marks. Saving burns them all into a copy of the unmarked original, so each can still be undone later. */
+export default function useMarks(draftId, photo, onSaved) {
+  const ink = useStrokes(photo.marks);
+
+  const { run, busy } = useAction(async ({ device, photos }) => {
+    const marks = ink.strokes;
+    const jpeg = ink.isEmpty ? null : markedJpeg(await device.files.readBase64(photo.originalPath), marks);
+    onSaved(await photos.withMarks(draftId, photo, { marks, jpeg }));
+  });
+
+  return { ink, save: run, busy };
+}

@@ -9,6 +9,7 @@ export default StyleSheet.create({
   column,
   /** The content of a screen's scroll view or list. */
   page: { ...column, flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+  listHeading: { marginTop: spacing.md },
   stack: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -7,7 +7,7 @@ import layout from '../../styles/layout.js';
 import Card from '../atoms/Card.jsx';
 
 /** A titled dialog that stays above the keyboard. Its children scroll, and its `actions` stack beneath them. */
-export default function Dialog({ visible = true, title, actions, onDismiss, children }) {
+export default function Dialog({ visible = true, title, actions, edgeToEdge = false, onDismiss, children }) {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   if (!visible) return null;
@@ -24,7 +24,10 @@ export default function Dialog({ visible = true, title, actions, onDismiss, chil
           <Text role="heading" aria-level={2} variant="titleLarge" style={styles.inset}>
             {title}
           </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.stack, styles.inset]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.stack, !edgeToEdge && styles.inset]}
+          >
             {children}
           </ScrollView>
           {actions && <View style={[styles.actions, styles.inset]}>{actions}</View>}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import TextField from '../atoms/TextField.jsx';
 
 /** A text field of the surrounding Formik form. Its error shows once the field has been left or the form sent. */
-export default function FormikField({ name, ...props }) {
+export default function FormikField({ name, error: otherError, ...props }) {
   const { t } = useTranslation();
   const [{ value }, { touched, error }, { setValue, setTouched }] = useField(name);
   return (
@@ -11,7 +11,7 @@ export default function FormikField({ name, ...props }) {
       value={value}
       onChangeText={(text) => setValue(text)}
       onBlur={() => setTouched(true)}
-      error={touched && error ? t(`validation.${error}`) : undefined}
+      error={touched && error ? t(`validation.${error}`) : otherError}
       {...props}
     />
   );

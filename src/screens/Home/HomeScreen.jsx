@@ -1,21 +1,48 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/atoms/Button.jsx';
+import SlipPicture from '../../components/atoms/SlipPicture.jsx';
+import EmptyState from '../../components/molecules/EmptyState.jsx';
+import LoadState from '../../components/molecules/LoadState.jsx';
 import useAction from '../../hooks/useAction.js';
 import useActiveCompany from '../../hooks/useActiveCompany.js';
+import { AddCompanyButtons } from '../Companies/index.js';
 import Screen from '../Screen.jsx';
+import CompanySwitcher from './CompanySwitcher.jsx';
+import Drafts from './Drafts.jsx';
+import RecentReports from './RecentReports.jsx';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { company } = useActiveCompany();
-  const start = useAction(async ({ drafts }) =>
-    navigation.navigate('Editor', { draftId: await drafts.start({ companyId: company.id }) }),
-  );
-  const footer = company && (
-    <Button kind="main" icon="plus" onPress={start.run}>
+  const { company, companies, select, ...query } = useActiveCompany();
+  const newReport = useAction(async ({ drafts }) => {
+    navigation.navigate('Editor', { draftId: await drafts.start({ companyId: company.id }) });
+  });
+
+  const footer = company ? (
+    <Button kind="main" icon="plus" onPress={newReport.run}>
       {t('home.newReport')}
     </Button>
+  ) : (
+    <AddCompanyButtons />
   );
-  return <Screen title={t('common.appName')} footer={footer} />;
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      actions={[{ icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') }]}
+      footer={!query.loading && footer}
+    >
+      <LoadState query={query}>
+        {company ? (
+          <>
+            <CompanySwitcher company={company} companies={companies} onSelect={select} />
+            <Drafts companyId={company.id} />
+            <RecentReports companyId={company.id} />
+          </>
+        ) : (
+          <EmptyState picture={<SlipPicture />} title={t('home.empty.title')} text={t('home.empty.text')} />
+        )}
+      </LoadState>
+    </Screen>
+  );
 }

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../core/theme.js';
+import { cropOf, WHOLE_PICTURE } from '../../helpers/cropFrame.js';
+import layout from '../../styles/layout.js';
+import Button from '../atoms/Button.jsx';
+import ActionBar from '../molecules/ActionBar.jsx';
+import CropArea from './CropArea.jsx';
+import ToastHost from './ToastHost.jsx';
+import TopBar from './TopBar.jsx';
+
+/** The app's own cropper: the one in iOS's picker cuts only squares, which ruins a wide logo. */
+export default function LogoCropper({ picture, busy, onCrop, onClose }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const [frame, setFrame] = useState(WHOLE_PICTURE);
+  const title = t('companies.crop.title');
+
+  return (
+    <Modal
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.stage }]}>
+        <TopBar
+          title={title}
+          onClose={onClose}
+          actions={[{ icon: 'restore', label: t('companies.crop.reset'), onPress: () => setFrame(WHOLE_PICTURE) }]}
+        />
+        <CropArea picture={picture} label={t('companies.crop.picture')} frame={frame} onChange={setFrame} />
+        <Text variant="bodyLarge" style={[styles.hint, { color: colors.onStage }]}>
+          {t('companies.crop.hint')}
+        </Text>
+        <ActionBar bottomInset={bottom}>
+          <Button kind="main" icon="check" loading={busy} onPress={() => onCrop(cropOf(frame, picture))}>
+            {t('companies.crop.use')}
+          </Button>
+        </ActionBar>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { padding: spacing.lg, textAlign: 'center' },
+});

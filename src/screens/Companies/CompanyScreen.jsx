@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import LoadState from '../../components/molecules/LoadState.jsx';
+import useServiceQuery from '../../hooks/useServiceQuery.js';
+import Screen from '../Screen.jsx';
+import CompanyForm from './CompanyForm.jsx';
+
+async function readCompany({ companies, colleagues }, companyId) {
+  const company = await companies.get(companyId);
+  return { company, colleagues: company.remoteCompanyId ? [] : await colleagues.list(companyId) };
+}
+
+export default function CompanyScreen({ route }) {
+  const { t } = useTranslation();
+  const companyId = route.params?.companyId;
+  const query = useServiceQuery(['companyForm', companyId], (services) => readCompany(services, companyId), {
+    enabled: Boolean(companyId),
+  });
+
+  if (!companyId) return <CompanyForm company={null} colleagues={[]} />;
+  if (query.data) return <CompanyForm {...query.data} />;
+  return (
+    <Screen title={t('companies.company')}>
+      <LoadState query={query} />
+    </Screen>
+  );
+}

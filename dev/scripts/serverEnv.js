@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { join } from 'node:path';
-import { DEV_DIR, SERVER_PORT } from '../host/places.js';
+import { DEV_DIR } from '../host/places.js';
+import { SERVER_PORT } from '../host/ports.js';
 import { ensureDatabase } from './localPostgres.js';
 
 // One database for each checkout, since its reports' files lie inside that checkout.

@@ -15,10 +15,14 @@ const TABS = {
   Customers: { label: 'common.tabs.customers', icon: 'account-multiple-outline', activeIcon: 'account-multiple' },
 };
 
+const IDS = { Editor: ({ params }) => params.draftId, Report: ({ params }) => params.reportId };
+
 const routes = [home, companies, customers, backup, editor, history, reports, settings, setup, signing]
   .flatMap((area) => Object.entries(area))
   .filter(([name]) => name.endsWith('Screen'))
   .map(([name, component]) => ({ name: name.replace(/Screen$/, ''), component }));
 
 export const tabRoutes = routes.filter(({ name }) => name in TABS).map((route) => ({ ...route, ...TABS[route.name] }));
-export const stackRoutes = routes.filter(({ name }) => !(name in TABS));
+export const stackRoutes = routes
+  .filter(({ name }) => !(name in TABS))
+  .map((route) => ({ ...route, getId: IDS[route.name] }));

@@ -20,8 +20,8 @@ function stateOf({ status, uploadState, isReplaced }) {
   return uploadState === 'none' ? 'signed' : uploadState;
 }
 
-/** A draft or a signed report in a list, from its summary. */
-export default function ReportCard({ report, onPress }) {
+/** A draft or a signed report in a list, from its summary. In one customer's own list, the number is the title. */
+export default function ReportCard({ report, withCustomer = true, onPress }) {
   const { t } = useTranslation();
   const state = stateOf(report);
   const figure = (key, text) => (
@@ -30,7 +30,7 @@ export default function ReportCard({ report, onPress }) {
     </Text>
   );
   const facts = [
-    report.number && figure('number', report.number),
+    withCustomer && report.number && figure('number', report.number),
     report.workType && t(`common.workType.${report.workType}`),
     report.totalMinutes > 0 && figure('hours', formatDuration(report.totalMinutes)),
   ]
@@ -40,7 +40,11 @@ export default function ReportCard({ report, onPress }) {
   return (
     <StripeCard
       tone={TONES[state]}
-      title={report.customerName || t('common.report.noCustomer')}
+      title={
+        withCustomer
+          ? report.customerName || t('common.report.noCustomer')
+          : (report.number ?? t('common.report.draft'))
+      }
       lines={[facts.length > 0 && facts, report.title]}
       badge={{ label: t(`common.report.${state}`) }}
       date={report.arrivalAt && formatDay(report.arrivalAt)}

@@ -11,7 +11,7 @@ import InkCanvas from '../molecules/InkCanvas.jsx';
 
 const PEN_WIDTH = 3;
 // The pad is white paper at night too.
-const onPaper = themes.light.colors;
+const DANGER_ON_PAPER = themes.light.colors.danger;
 
 /** Below 1 only when the pad has turned or shrunk since the strokes were made. */
 function scaleToShow(strokes, size) {
@@ -27,12 +27,12 @@ export default function SignaturePad({ strokes, error, onStroke }) {
 
   return (
     <View style={[styles.pad, { backgroundColor: colors.paper, borderColor: error ? colors.danger : colors.outline }]}>
-      <View style={[styles.guide, { borderColor: onPaper.outline }]}>
+      <View style={[styles.guide, { borderColor: colors.pencil }]}>
         <Text
           role={error ? 'alert' : undefined}
           aria-live="polite"
           variant={error ? 'titleSmall' : 'bodyMedium'}
-          style={[styles.hint, { color: error ? onPaper.danger : onPaper.onSurfaceVariant }]}
+          style={[styles.hint, { color: error ? DANGER_ON_PAPER : colors.pencil }]}
         >
           {error || t('signing.signature.hint')}
         </Text>

@@ -1,14 +1,14 @@
-import { shortText } from '@fieldslip/rules';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { object } from 'yup';
 import { signaturePng } from '../../core/inkImages.js';
 import { hasRealStroke } from '../../helpers/strokes.js';
+import { signerNameSchema } from '../../services/reports/createSigning.js';
 import useAction from '../useAction.js';
 import useServiceQuery from '../useServiceQuery.js';
 import useStrokes from './useStrokes.js';
 
-const signerSchema = object({ signerName: shortText().required('signerNameRequired') });
+const signerSchema = object({ signerName: signerNameSchema });
 
 const KEEPERS = {
   customer: ({ signing }, { draftId, ...signature }) => signing.signAsCustomer(draftId, signature),

@@ -5,12 +5,12 @@ import { Portal } from 'react-native-paper';
 import Button from '../../components/atoms/Button.jsx';
 import MeasuredView from '../../components/atoms/MeasuredView.jsx';
 import ColorChoice from '../../components/molecules/ColorChoice.jsx';
+import ConfirmDialog from '../../components/molecules/ConfirmDialog.jsx';
 import InkCanvas from '../../components/molecules/InkCanvas.jsx';
 import ToastHost from '../../components/organisms/ToastHost.jsx';
 import { markColors } from '../../core/theme.js';
 import scaleToFit from '../../helpers/scaleToFit.js';
 import useMarks from '../../hooks/signing/useMarks.js';
-import LeaveDialog from './LeaveDialog.jsx';
 import PhotoModal from './PhotoModal.jsx';
 import StoredPhoto from './StoredPhoto.jsx';
 
@@ -67,9 +67,11 @@ export default function PhotoMarker({ draftId, photo, onSaved, onClose }) {
       onClose={() => (ink.isChanged ? setIsAsking(true) : onClose())}
     >
       <MeasuredView style={styles.stage}>{renderSheet}</MeasuredView>
-      <LeaveDialog
+      <ConfirmDialog
+        danger
+        confirmLabel={t('common.unsaved.discard')}
         visible={isAsking}
-        title={t('signing.marks.discardTitle')}
+        title={t('common.unsaved.title')}
         onConfirm={onClose}
         onDismiss={() => setIsAsking(false)}
       />

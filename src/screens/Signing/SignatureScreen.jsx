@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -12,7 +11,7 @@ import { spacing } from '../../core/theme.js';
 import useLandscape from '../../hooks/signing/useLandscape.js';
 import useSignatureForm from '../../hooks/signing/useSignatureForm.js';
 import layout from '../../styles/layout.js';
-import LeaveDialog from './LeaveDialog.jsx';
+import LeaveGuard from '../LeaveGuard.jsx';
 import SignerField from './SignerField.jsx';
 
 /** Has a frame of its own, because the pad takes the whole screen and must not give way to the keyboard. */
@@ -23,10 +22,8 @@ export default function SignatureScreen({ navigation, route }) {
   const { companyName, lastSigner, ink, isInkRefused, signer, save, busy, isSaved } = useSignatureForm(route.params);
   const { width, height } = useSafeAreaFrame();
   const isWide = width > height;
-  const [wayOut, setWayOut] = useState(null);
 
   useLandscape();
-  usePreventRemove(!isSaved && (!ink.isEmpty || signer.dirty), ({ data }) => setWayOut(data.action));
   // On iOS a stroke to the right would otherwise swipe the screen away.
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   useEffect(() => {
@@ -61,12 +58,7 @@ export default function SignatureScreen({ navigation, route }) {
           </Button>
         </View>
       </SafeAreaView>
-      <LeaveDialog
-        visible={Boolean(wayOut)}
-        title={t('signing.signature.discardTitle')}
-        onConfirm={() => navigation.dispatch(wayOut)}
-        onDismiss={() => setWayOut(null)}
-      />
+      <LeaveGuard hasChanges={!isSaved && (!ink.isEmpty || signer.dirty)} />
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { fileNamePart } from '@fieldslip/rules';
 import i18n from '../../../i18n.js';
 import AppError from '../../helpers/AppError.js';
+import { SHARE_FOLDER } from '../storage/createTrash.js';
+import createKeptPdfs from './keptPdfs.js';
 import createPrintQueue from './printQueue.js';
 import readPictures from './readPictures.js';
 import reportHtml from './reportHtml.js';
@@ -11,59 +13,42 @@ const explainedAs = (code) => (cause) => {
 
 // The recipient sees this name. The folder keeps equal names apart while another app still reads one.
 const sharePath = ({ id, customer }, label) =>
-  `cache/share/${id}/${fileNamePart(label)} ${fileNamePart(customer.name)}.pdf`;
+  `${SHARE_FOLDER}/${id}/${[label, customer.name].filter(Boolean).map(fileNamePart).join(' ')}.pdf`;
 
 /** Makes, keeps and shares PDFs. A signed report's PDF comes from its frozen document alone. */
-export default function createPdf({ device, database, reports, signing }) {
+export default function createPdf(core) {
+  const { device, reports, signing } = core;
   const { files, printer, sharing } = device;
-  const print = createPrintQueue(device);
+  const printInTurn = createPrintQueue(device);
+  const kept = createKeptPdfs(core);
   const underWay = new Map();
 
-  const htmlOf = async (report, images) =>
-    reportHtml(report, await readPictures(files, images), { pageMargin: printer.cssPageMargin });
+  const htmlOf = async ({ document, images }) =>
+    reportHtml(document, await readPictures(files, images), { pageMargin: printer.cssPageMargin });
 
-  async function printTo(path, report, images) {
-    const uri = await print(await htmlOf(report, images));
+  /** Hands a report's temporary PDF to `take`, and leaves none behind whatever that does. */
+  async function print(report, take) {
+    const uri = await printInTurn(await htmlOf(report));
     try {
-      await files.adopt(uri, path);
-    } catch (error) {
+      return await take(uri);
+    } finally {
       await files.discard(uri);
-      throw error;
     }
   }
 
   async function signedReport(reportId) {
     const report = await reports.get(reportId);
-    if (!report) throw new AppError('pdf.gone');
+    if (!report) throw new AppError('errors.reportGone');
     return report;
   }
 
-  async function record(reportId, pdfPath) {
-    const { changes } = await database.run('UPDATE reports SET pdfPath = ? WHERE id = ?', [pdfPath, reportId]);
-    if (changes === 0) throw new AppError('pdf.gone');
-  }
-
-  async function printIfMissing(reportId) {
-    const { document, images, pdfPath } = await signedReport(reportId);
-    if (pdfPath && (await files.exists(pdfPath))) return pdfPath;
-
-    // The row names the file only once it is whole, so half a file left by a crash is printed over.
-    if (pdfPath) await record(reportId, null);
-    const path = `reports/${reportId}/report.pdf`;
-    try {
-      await printTo(path, document, images);
-      await record(reportId, path);
-    } catch (error) {
-      await files.remove(path);
-      throw error;
-    }
-    return path;
-  }
+  const findOrPrint = async (reportId) =>
+    (await kept.find(reportId)) ?? print(await signedReport(reportId), (uri) => kept.keep(reportId, uri));
 
   /** The path of a signed report's PDF, printed now if there is none. Callers at the same time share one print. */
   function ensure(reportId) {
     if (!underWay.has(reportId)) {
-      const printing = printIfMissing(reportId)
+      const printing = findOrPrint(reportId)
         .catch(explainedAs('pdf.printFailed'))
         .finally(() => underWay.delete(reportId));
       underWay.set(reportId, printing);
@@ -81,9 +66,8 @@ export default function createPdf({ device, database, reports, signing }) {
 
     /** What the device's viewer shows: the file, and the same page as HTML for a phone that cannot show a PDF. */
     async preview(reportId) {
-      const path = await ensure(reportId);
-      const { document, images } = await signedReport(reportId);
-      return { uri: await files.uriOf(path), html: await htmlOf(document, images) };
+      const uri = await files.uriOf(await ensure(reportId));
+      return { uri, html: await htmlOf(await signedReport(reportId)) };
     },
 
     async share(reportId) {
@@ -94,11 +78,12 @@ export default function createPdf({ device, database, reports, signing }) {
       await openShareSheet(copy);
     },
 
-    /** Shares a draft as it stands, marked as unsigned. Nothing is kept. */
+    /** Shares a draft as it stands, marked as unsigned even if someone has already signed it. */
     async shareDraft(draftId) {
       const { content, images } = await signing.review(draftId);
       const path = sharePath(content, i18n.t('pdf.draft.fileName', { lng: content.language }));
-      await printTo(path, content, { logo: images.logo, photos: images.photos }).catch(explainedAs('pdf.printFailed'));
+      const draft = { document: content, images: { ...images, signatures: {} } };
+      await print(draft, (uri) => files.adopt(uri, path)).catch(explainedAs('pdf.printFailed'));
       await openShareSheet(path);
     },
   };

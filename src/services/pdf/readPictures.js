@@ -1,5 +1,5 @@
 /** A report's image files as base64, for the template. Photos come from their print copies. */
-export default async function readPictures(files, { logo, photos, signatures = {} }) {
+export default async function readPictures(files, { logo, photos, signatures }) {
   const readAll = async (entries) =>
     Object.fromEntries(await Promise.all(entries.map(async ([key, path]) => [key, await files.readBase64(path)])));
 

@@ -1,0 +1,75 @@
+import BackendError from '../api/BackendError.js';
+import { readCompany } from '../companies/companyRows.js';
+import { coalesce } from './coalesce.js';
+import { installationIdOf } from './installation.js';
+import { reportedTaskIds, storeTasks } from './taskRows.js';
+
+const isUnauthorized = (failure) => failure.kind === 'unauthorized';
+
+async function storeRoster(tx, companyId, roster) {
+  await tx.run('DELETE FROM technicians WHERE companyId = ?', [companyId]);
+  await tx.insertAll(
+    'technicians',
+    roster.map(({ id, fullName, isSelf }) => ({ companyId, id, fullName, isSelf })),
+  );
+  const prefix = roster.find(({ isSelf }) => isSelf)?.prefix;
+  if (prefix) await tx.update('companies', companyId, { prefix, grantedPrefix: prefix });
+}
+
+/** Fetches rosters and tasks. A failure leaves the stored copy, and is noted on the company for Home's hint. */
+export function createRefresher(core, { signal }) {
+  const { backend, database, device } = core;
+  const refreshers = new Map();
+
+  /** An answer counts only while the company still holds the token that asked. */
+  const whileLinked = ({ id, portalToken }, write) =>
+    database.transaction(async (tx) => {
+      const company = await readCompany(tx, id);
+      if (!signal.aborted && company?.portalToken === portalToken) await write(tx, company);
+    });
+
+  async function fetchRoster(company) {
+    const installationId = await installationIdOf(core, company);
+    const roster = await backend.technicians.list({ ...company, installationId }, { signal });
+    await whileLinked(company, (tx) => storeRoster(tx, company.id, roster));
+  }
+
+  async function fetchTasks(company) {
+    const reportedIds = await reportedTaskIds(database, company.id);
+    const tasks = await backend.tasks.list(company, { signal });
+    await whileLinked(company, (tx) => storeTasks(tx, company.id, tasks, reportedIds));
+  }
+
+  async function failureToFetch(company) {
+    if (backend.hasAddress && !(await device.network.isConnected())) return new BackendError('unreachable');
+    const results = await Promise.allSettled([fetchRoster(company), fetchTasks(company)]);
+    const failures = results.flatMap(({ reason }) => reason ?? []);
+    return failures.find(isUnauthorized) ?? failures[0] ?? null;
+  }
+
+  async function refreshOnce(id) {
+    const company = await readCompany(database, id);
+    if (!company?.portalToken || signal.aborted) return null;
+    const failure = await failureToFetch(company);
+    await whileLinked(company, async (tx, { refreshProblem }) => {
+      if (!failure) await tx.update('companies', id, { refreshProblem: null, refreshedAt: device.now().toISOString() });
+      // Losing the signal does not make a refused token good again.
+      else if (refreshProblem !== 'unauthorized') {
+        await tx.update('companies', id, { refreshProblem: failure.kind ?? 'notStored' });
+      }
+    });
+    return failure;
+  }
+
+  /** Answers why the company could not be refreshed, or null. */
+  function refresh(id) {
+    if (!refreshers.has(id))
+      refreshers.set(
+        id,
+        coalesce(() => refreshOnce(id)),
+      );
+    return refreshers.get(id)();
+  }
+
+  return { refresh };
+}

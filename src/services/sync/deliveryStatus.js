@@ -1,0 +1,54 @@
+import BackendError from '../api/BackendError.js';
+import { readCompany } from '../companies/companyRows.js';
+
+const needsRescan = ({ hasPortal, portalEnabled, portalToken, refreshProblem }) =>
+  portalToken ? refreshProblem === 'unauthorized' : Boolean(hasPortal || portalEnabled);
+
+// A refusal that came back from a backup has no row, and waits for a rescan like everything else there.
+const errorOf = (row) => new BackendError(row?.problem ?? 'unauthorized', { reason: row?.reason });
+
+/** How a company stands with its office: what it still owes, and what is in the way. Null for an erased company. */
+export async function companyStatus(tx, companyId) {
+  const company = await readCompany(tx, companyId);
+  if (!company) return null;
+  const counts = await tx.first(
+    `SELECT (SELECT count(*) FROM reports WHERE companyId = ?1 AND uploadState IN ('pending', 'failed')) AS unsentReports,
+            (SELECT count(*) FROM reports WHERE companyId = ?1 AND uploadState = 'failed') AS refusedReports,
+            (SELECT count(*) FROM delivery_failures WHERE companyId = ?1 AND kind = 'task') AS refusedTasks`,
+    [companyId],
+  );
+  const refusal = await tx.first(
+    `SELECT problem, reason FROM delivery_failures WHERE companyId = ?
+       AND (kind = 'task' OR EXISTS (SELECT 1 FROM reports WHERE id = itemId AND uploadState = 'failed'))`,
+    [companyId],
+  );
+  return {
+    ...counts,
+    hasPortal: Boolean(company.hasPortal),
+    uploads: company.portalEnabled,
+    needsRescan: needsRescan(company) || refusal?.problem === 'unauthorized',
+    refusal: refusal && errorOf(refusal),
+    refreshProblem: company.refreshProblem,
+    refreshedAt: company.refreshedAt,
+  };
+}
+
+/** The same for one signed report. Null for an erased one. */
+export async function reportStatus(tx, reportId) {
+  const report = await tx.first('SELECT companyId, uploadState FROM reports WHERE id = ?', [reportId]);
+  if (!report) return null;
+  const { companyId, uploadState } = report;
+  const company = await readCompany(tx, companyId);
+  const failure = await tx.first(
+    `SELECT problem, reason FROM delivery_failures WHERE companyId = ? AND kind = 'report' AND itemId = ?`,
+    [companyId, reportId],
+  );
+  const refusal = uploadState === 'failed' ? errorOf(failure) : null;
+  return {
+    companyId,
+    uploadState,
+    uploads: company.portalEnabled,
+    needsRescan: needsRescan(company) || refusal?.kind === 'unauthorized',
+    refusal,
+  };
+}

@@ -1,1 +1,2 @@
-export {};
+export { default as AllReportsScreen } from './AllReportsScreen.jsx';
+export { default as EquipmentScreen } from './EquipmentScreen.jsx';

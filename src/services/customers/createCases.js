@@ -2,6 +2,12 @@ import { PAGE_SIZE, pageOf } from '../database/paging.js';
 import { readSummaries } from '../history/summaries.js';
 import { caseFormSchema } from './customerFormSchema.js';
 
+function withVisits(serviceCase, visits) {
+  const current = visits.filter(({ isReplaced }) => !isReplaced);
+  const totalMinutes = current.reduce((sum, visit) => sum + visit.totalMinutes, 0);
+  return { ...serviceCase, visits, totalMinutes, latestVisit: current.at(-1) ?? visits.at(-1) };
+}
+
 export function createCases({ database }) {
   return {
     /** A customer's cases, the one visited last first, each with its visits in date order. */
@@ -21,7 +27,12 @@ export function createCases({ database }) {
            ORDER BY summary.arrivalAt, signedAtMs, summary.rowid`,
           [customerId, JSON.stringify(page.rows.map(({ id }) => id))],
         );
-        const rows = page.rows.map((row) => ({ ...row, visits: visits.filter(({ caseId }) => caseId === row.id) }));
+        const rows = page.rows.map((row) =>
+          withVisits(
+            row,
+            visits.filter(({ caseId }) => caseId === row.id),
+          ),
+        );
         return { ...page, rows };
       }),
 

@@ -37,7 +37,7 @@ const handOverSharedCases = (tx, id) =>
 
 export function createCustomers({ database, draftStore, trash }) {
   return {
-    get: (id) => readCustomer(database, id),
+    get: (id) => requireCustomer(database, id),
     findByVat: (companyId, typed) => findByVat(database, companyId, normalizeVat(typed)),
 
     async search({ companyId, query, cursor, limit = PAGE_SIZE }) {
@@ -53,17 +53,25 @@ export function createCustomers({ database, draftStore, trash }) {
       return pageOf(rows, limit, ({ sortKey, id }) => [sortKey, id]);
     },
 
-    /** Changes the customer's record. Signed reports keep the details that they were signed with. */
+    /** Changes the record, unless another customer has that VAT number. Signed reports keep their own details. */
     edit: (id, values) =>
       database.transaction(async (tx) => {
         const details = customerContent(await customerFormSchema.validate(values));
         const holder = await findByVat(tx, (await requireCustomer(tx, id)).companyId, details.vatNumber);
-        if (holder && holder.id !== id) throw new AppError('errors.vatTaken', { values: { name: holder.name } });
+        if (holder && holder.id !== id) return { problem: 'vatTaken' };
         await tx.update('customers', id, customerRow(details));
+        return { problem: null };
       }),
 
     /** The drafts and reports that erasing the customer would take with them. */
-    belongings: (id) => database.snapshot((tx) => belongingsOf(tx, id)),
+    erasureFacts: (id) =>
+      database.snapshot(async (tx) => ({
+        name: (await requireCustomer(tx, id)).name,
+        reports: (await belongingsOf(tx, id)).map((report) => ({
+          ...report,
+          isUnsent: report.status !== 'draft' && report.uploadState !== 'done',
+        })),
+      })),
 
     erase: (id) =>
       draftStore.inTurn(async () => {

@@ -17,6 +17,7 @@ import { openSettings } from './settings/openSettings.js';
 import { createTrash } from './storage/createTrash.js';
 import { sweep } from './storage/sweep.js';
 import { finishWipe, wipe } from './storage/wipe.js';
+import { createSync } from './sync/index.js';
 
 // Each is handed those before it.
 const FACTORIES = {
@@ -34,6 +35,7 @@ const FACTORIES = {
   equipment: createEquipment,
   suggestions: createSuggestions,
   pdf: createPdf,
+  sync: createSync,
 };
 
 /** Opens the phone's data and builds every service on the device and backend that the entry point hands in. */
@@ -47,19 +49,19 @@ export async function createServices({ device, backend }) {
   const wipeListeners = createListeners();
   return {
     ...core,
-    start: async () => core.sync?.start(),
-    stop: async () => core.sync?.stop(),
+    start: async () => core.sync.start(),
+    stop: async () => core.sync.stop(),
     onWiped: wipeListeners.subscribe,
 
     /** Deletes all data. These same services then go on as on a fresh install. */
     async wipe() {
-      await core.sync?.stop();
+      await core.sync.stop();
       try {
         await core.draftStore.inTurn(() => wipe(core));
       } finally {
         wipeListeners.notify();
         core.database.notify();
-        await core.sync?.start();
+        await core.sync.start();
       }
     },
   };

@@ -20,7 +20,10 @@ export default function EquipmentScreen({ navigation, route }) {
       <PagedList
         query={visits}
         renderRow={(report) => (
-          <MachineVisit report={report} onPress={() => navigation.navigate('Report', { reportId: report.id })} />
+          <MachineVisit
+            report={report}
+            onPress={() => navigation.navigate('Report', { reportId: report.id }, { pop: true })}
+          />
         )}
         empty={<EmptyState icon="history" title={t('history.machine.empty')} text={t('history.machine.emptyText')} />}
       />

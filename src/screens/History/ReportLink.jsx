@@ -7,8 +7,8 @@ function ReportLink({ report, ...props }) {
   const navigation = useNavigation();
   const open = () =>
     report.status === 'draft'
-      ? navigation.navigate('Editor', { draftId: report.id })
-      : navigation.navigate('Report', { reportId: report.id });
+      ? navigation.navigate('Editor', { draftId: report.id }, { pop: true })
+      : navigation.navigate('Report', { reportId: report.id }, { pop: true });
   return <ReportCard report={report} onPress={open} {...props} />;
 }
 

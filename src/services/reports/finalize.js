@@ -29,7 +29,7 @@ const documentOf = ({ frozenContent, signatures: { customer, technician } }, num
   signedAt,
 });
 
-async function completeTask(tx, { companyId, taskId }) {
+export async function completeTask(tx, { companyId, taskId }) {
   await tx.run(`UPDATE assigned_tasks SET status = 'done' WHERE companyId = ? AND id = ?`, [companyId, taskId]);
   await tx.run('INSERT OR IGNORE INTO owed_completions (companyId, taskId) VALUES (?, ?)', [companyId, taskId]);
 }

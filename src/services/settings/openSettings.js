@@ -4,7 +4,7 @@ import { createListeners } from '../../helpers/listeners.js';
 const STORAGE_KEY = 'settings';
 export const SETTINGS_FOLDER = 'settings';
 
-const DEFAULTS = Object.freeze({
+export const DEFAULT_SETTINGS = Object.freeze({
   technicianName: '',
   signaturePath: null,
   dictationLanguage: 'el',
@@ -19,7 +19,7 @@ const DEFAULTS = Object.freeze({
 export async function openSettings({ keyValue, files, newId }) {
   const queue = new Mutex();
   const listeners = createListeners();
-  let current = { ...DEFAULTS, ...JSON.parse(await keyValue.getItem(STORAGE_KEY)) };
+  let current = { ...DEFAULT_SETTINGS, ...JSON.parse(await keyValue.getItem(STORAGE_KEY)) };
 
   function show(settings) {
     current = settings;
@@ -37,7 +37,7 @@ export async function openSettings({ keyValue, files, newId }) {
     get: () => current,
     subscribe: listeners.subscribe,
     update,
-    forget: () => show(DEFAULTS),
+    forget: () => show(DEFAULT_SETTINGS),
 
     /** Stores the default signature's PNG, or removes it for null. */
     async setSignature(png) {

@@ -7,9 +7,9 @@ const MARK = 'INSERT OR REPLACE INTO trash (path, isReserved) SELECT value, ? FR
  * or folder goes afterwards.
  */
 export function createTrash({ database, device: { files } }) {
-  async function removeListed(condition) {
+  async function removeListed(condition, params) {
     const removed = [];
-    for (const { path } of await database.all(`SELECT path FROM trash WHERE ${condition}`)) {
+    for (const { path } of await database.all(`SELECT path FROM trash WHERE ${condition}`, params)) {
       await files.remove(path);
       removed.push(path);
     }
@@ -30,6 +30,10 @@ export function createTrash({ database, device: { files } }) {
     /** Lists paths about to be written. Unless a transaction releases them, the next start removes them. */
     reserve: (paths) => database.run(MARK, [true, JSON.stringify(paths)]),
     release,
+
+    /** Gives up reserved paths now. Never fails: the next start removes whatever is left. */
+    abandon: (paths) =>
+      removeListed('path IN (SELECT value FROM json_each(?))', [JSON.stringify(paths)]).catch(() => {}),
 
     /** Never fails: the rows are already committed, and what stays listed goes at the next try. */
     empty: () => removeListed('isReserved = 0').catch(() => {}),

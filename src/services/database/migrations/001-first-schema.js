@@ -27,7 +27,6 @@ export default `
     remoteCompanyId TEXT UNIQUE,
     hasPortal INTEGER NOT NULL DEFAULT 0,
     installationId TEXT,
-    codePrefix TEXT,
     grantedPrefix TEXT,
     pendingLogoUrl TEXT,
     refreshProblem TEXT,
@@ -175,7 +174,7 @@ export default `
     visitId TEXT NOT NULL,
     revision INTEGER NOT NULL,
     isReplaced INTEGER NOT NULL DEFAULT 0,
-    isBackedUp INTEGER NOT NULL DEFAULT 0,
+    hasCopy INTEGER NOT NULL DEFAULT 0,
     signedAtMs INTEGER NOT NULL,
     arrivalAt TEXT NOT NULL,
     totalMinutes INTEGER NOT NULL,
@@ -190,7 +189,9 @@ export default `
   CREATE INDEX summaries_by_visit ON report_summaries (visitId);
   CREATE INDEX summaries_by_number ON report_summaries (companyId, numberKey);
   CREATE INDEX summaries_replaced ON report_summaries (reportId) WHERE isReplaced = 1;
-  CREATE INDEX summaries_not_backed_up ON report_summaries (signedAtMs) WHERE isBackedUp = 0;
+  CREATE INDEX summaries_without_copy ON report_summaries (signedAtMs) WHERE hasCopy = 0;
+  CREATE TRIGGER uploaded_has_copy AFTER UPDATE OF status ON reports WHEN NEW.status = 'uploaded'
+  BEGIN UPDATE report_summaries SET hasCopy = 1 WHERE reportId = NEW.id; END;
 
   -- No foreign key: a number stays used after its report, and even its company, is erased.
   CREATE TABLE issued_numbers (

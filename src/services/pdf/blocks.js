@@ -69,7 +69,7 @@ const signer = ({ label, png, signerName, signedAt }) => markup`
 export const signatureBlock = ({ title, acceptance, signers }) => markup`
 <section class="signatures whole">
   <h2 class="typed">${title}</h2>
-  <p class="acceptance">${acceptance}</p>
+  ${acceptance.map((line) => markup`<p class="acceptance">${line}</p>`)}
   <div class="signers">${signers.map(signer)}</div>
 </section>`;
 

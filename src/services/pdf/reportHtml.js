@@ -32,7 +32,7 @@ export default function reportHtml(report, pictures, { pageMargin }) {
   });
   // Photos follow the signatures, so that an ordinary report is signed on the page that describes the work.
   const photos = outline.photos.map((photo) => ({ ...photo, jpeg: pictures.photos[photo.id] }));
-  const acceptance = [t('acceptance'), photos.length > 0 && ` ${t('photosFollow', { count: photos.length })}`];
+  const acceptance = [t('acceptance'), photos.length > 0 && t('photosFollow', { count: photos.length })];
 
   return markup`<!DOCTYPE html>
 <html lang="${report.language}">

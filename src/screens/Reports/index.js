@@ -1,1 +1,1 @@
-export {};
+export { default as ReportScreen } from './ReportScreen.jsx';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ChoiceChip from '../../components/atoms/ChoiceChip.jsx';
 import TextField from '../../components/atoms/TextField.jsx';
+import { KEYBOARDS } from '../../core/keyboards.js';
 
 /** The last signer is offered and never filled in, since someone else may be on duty today. */
 export default function SignerField({ signer, lastSigner }) {
@@ -16,9 +17,7 @@ export default function SignerField({ signer, lastSigner }) {
         value={signerName}
         error={problem ? t(`validation.${problem}`) : undefined}
         onChangeText={setName}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...KEYBOARDS.name}
         enterKeyHint="done"
         disableFullscreenUI
       />

@@ -1,6 +1,6 @@
-import { formatDayAndClock, toTimestamp } from '@fieldslip/rules';
 import { subMinutes } from 'date-fns/subMinutes';
 import i18n from '../../../i18n.js';
+import { localDayAndClock } from '../../helpers/taskTimes.js';
 import { coalesce } from './coalesce.js';
 
 // iOS holds 64.
@@ -10,7 +10,7 @@ const UPCOMING = `SELECT companyId || '/' || id AS reminderId, companyId, id, cu
   FROM assigned_tasks WHERE status = 'open' AND dueAt > ? ORDER BY dueAt, id LIMIT ${MOST_SCHEDULED}`;
 
 function reminderOf({ reminderId, companyId, id, customerName, address, dueAt }) {
-  const due = i18n.t('sync.reminders.due', { time: formatDayAndClock(toTimestamp(new Date(dueAt))) });
+  const due = i18n.t('sync.reminders.due', { time: localDayAndClock(dueAt) });
   const body = [due, address].filter(Boolean).join(' · ');
   return { id: reminderId, title: customerName, body, data: { companyId, taskId: id } };
 }

@@ -11,7 +11,7 @@ export default function ChoiceGroup({ label, options, labelOf, value, onChange }
       <Text variant="bodyLarge">{label}</Text>
       <View role="radiogroup" aria-label={label} style={layout.wrap}>
         {options.map((option) => (
-          <ChoiceChip key={option} selected={option === value} onPress={() => onChange(option)}>
+          <ChoiceChip key={option} selected={option === value} onPress={() => onChange(option)} style={styles.choice}>
             {labelOf(option)}
           </ChoiceChip>
         ))}
@@ -21,5 +21,6 @@ export default function ChoiceGroup({ label, options, labelOf, value, onChange }
 }
 
 const styles = StyleSheet.create({
+  choice: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
   group: { gap: spacing.sm },
 });

@@ -4,6 +4,6 @@ import useAction from '../useAction.js';
 export default function useRecoveredPick(navigationRef) {
   return useAction(async ({ photos }) => {
     const draftId = await photos.recoverPick();
-    if (draftId) navigationRef.navigate('Editor', { draftId });
+    if (draftId) navigationRef.navigate('Editor', { draftId }, { pop: true });
   }).run;
 }

@@ -8,6 +8,7 @@ import IconButton from '../../components/atoms/IconButton.jsx';
 import QuietText from '../../components/atoms/QuietText.jsx';
 import FormikField from '../../components/molecules/FormikField.jsx';
 import SectionCard from '../../components/molecules/SectionCard.jsx';
+import { KEYBOARDS } from '../../core/keyboards.js';
 import { withNewColleague } from '../../hooks/companies/useCompanyForm.js';
 import layout from '../../styles/layout.js';
 
@@ -42,7 +43,7 @@ export default function ColleaguesSection({ field }) {
           ))}
         </View>
       )}
-      <FormikField {...field('newColleague')} autoCapitalize="words" submitBehavior="submit" onSubmitEditing={add} />
+      <FormikField {...field('newColleague')} {...KEYBOARDS.name} submitBehavior="submit" onSubmitEditing={add} />
       <Button kind="outlined" icon="account-plus-outline" disabled={!values.newColleague.trim()} onPress={add}>
         {t('companies.colleagues.add')}
       </Button>

@@ -3,8 +3,8 @@ import Button from '../../components/atoms/Button.jsx';
 import SlipPicture from '../../components/atoms/SlipPicture.jsx';
 import EmptyState from '../../components/molecules/EmptyState.jsx';
 import LoadState from '../../components/molecules/LoadState.jsx';
-import useAction from '../../hooks/useAction.js';
 import useActiveCompany from '../../hooks/useActiveCompany.js';
+import useOpenDraft from '../../hooks/useOpenDraft.js';
 import { AddCompanyButtons } from '../Companies/index.js';
 import Screen from '../Screen.jsx';
 import CompanySwitcher from './CompanySwitcher.jsx';
@@ -14,9 +14,7 @@ import RecentReports from './RecentReports.jsx';
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { company, companies, select, ...query } = useActiveCompany();
-  const newReport = useAction(async ({ drafts }) => {
-    navigation.navigate('Editor', { draftId: await drafts.start({ companyId: company.id }) });
-  });
+  const newReport = useOpenDraft((drafts) => drafts.start({ companyId: company.id }));
 
   const footer = company ? (
     <Button kind="main" icon="plus" onPress={newReport.run}>
@@ -40,7 +38,11 @@ export default function HomeScreen({ navigation }) {
             <RecentReports companyId={company.id} />
           </>
         ) : (
-          <EmptyState picture={<SlipPicture />} title={t('home.empty.title')} text={t('home.empty.text')} />
+          <EmptyState picture={<SlipPicture />} title={t('home.empty.title')} text={t('home.empty.text')}>
+            <Button kind="text" onPress={() => navigation.navigate('Backup')}>
+              {t('home.empty.restore')}
+            </Button>
+          </EmptyState>
         )}
       </LoadState>
     </Screen>

@@ -4,9 +4,9 @@ import Button from '../../components/atoms/Button.jsx';
 import EmptyState from '../../components/molecules/EmptyState.jsx';
 import LoadState from '../../components/molecules/LoadState.jsx';
 import SectionHeading from '../../components/molecules/SectionHeading.jsx';
-import ReportCard from '../../components/organisms/ReportCard.jsx';
 import useServiceQuery from '../../hooks/useServiceQuery.js';
 import layout from '../../styles/layout.js';
+import ReportLink from '../History/ReportLink.jsx';
 
 const SHOWN = 5;
 
@@ -26,11 +26,7 @@ export default function RecentReports({ companyId }) {
         <>
           <SectionHeading icon="file-sign" title={t('home.recent')} style={layout.listHeading} />
           {reports.map((report) => (
-            <ReportCard
-              key={report.id}
-              report={report}
-              onPress={() => navigation.navigate('Report', { reportId: report.id })}
-            />
+            <ReportLink key={report.id} report={report} />
           ))}
           <Button kind="outlined" icon="text-box-search-outline" onPress={() => navigation.navigate('AllReports')}>
             {t('home.allReports')}

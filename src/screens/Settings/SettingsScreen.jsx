@@ -9,7 +9,7 @@ import DefaultSignature from './DefaultSignature.jsx';
 import SettingChoice from './SettingChoice.jsx';
 import TechnicianName from './TechnicianName.jsx';
 
-const LEAD_MINUTES = [15, 30, 60, 120, 1440];
+const LEAD_MINUTES = [15, 30, 60, 120, 180, 1440];
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import TextField from '../../components/atoms/TextField.jsx';
+import { KEYBOARDS } from '../../core/keyboards.js';
 import describeError from '../../helpers/describeError.js';
 import useTechnicianName from '../../hooks/settings/useTechnicianName.js';
 
@@ -13,7 +14,7 @@ export default function TechnicianName() {
       error={error && describeError(error, t)}
       value={name}
       onChangeText={change}
-      autoCapitalize="words"
+      {...KEYBOARDS.name}
       autoComplete="name"
     />
   );

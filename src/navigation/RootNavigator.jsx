@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { stackRoutes } from '../data/routes.js';
 import useRecoveredPick from '../hooks/startUp/useRecoveredPick.js';
+import useReminderTaps from '../hooks/sync/useReminderTaps.js';
 import TabNavigator from './TabNavigator.jsx';
 
 const Stack = createNativeStackNavigator();
@@ -26,6 +27,7 @@ export default function RootNavigator() {
   const theme = useMemo(() => navigationThemeOf(paperTheme), [paperTheme]);
   const navigationRef = useNavigationContainerRef();
   const openRecoveredPick = useRecoveredPick(navigationRef);
+  useReminderTaps(navigationRef);
 
   return (
     <NavigationContainer

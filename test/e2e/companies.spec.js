@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { logoFile } from '../support/images.js';
-import { addCompany, fillCompany, openCompany, openTab, pickLogo } from './support/companies.js';
+import { addCompany, fillCompany, openCompany, pickLogo } from './support/companies.js';
 import { expect, test } from './support/fixtures.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });

@@ -5,6 +5,7 @@ import Button from '../../components/atoms/Button.jsx';
 import useCompanyForm from '../../hooks/companies/useCompanyForm.js';
 import LeaveGuard from '../LeaveGuard.jsx';
 import Screen from '../Screen.jsx';
+import { PortalSection } from '../Setup/index.js';
 import ColleaguesSection from './ColleaguesSection.jsx';
 import DeleteCompany from './DeleteCompany.jsx';
 import DetailsSection from './DetailsSection.jsx';
@@ -49,6 +50,7 @@ export default function CompanyForm({ company, colleagues }) {
           </Button>
         }
       >
+        {company && <PortalSection companyId={company.id} />}
         <DetailsSection field={field} isLinked={isLinked} />
         <LogoSection storedPath={company?.logoPath} />
         <NumberingSection field={field} officePrefix={isLinked ? company.prefix : null} />

@@ -8,6 +8,7 @@ import Button from '../../components/atoms/Button.jsx';
 import Card from '../../components/atoms/Card.jsx';
 import Dialog from '../../components/molecules/Dialog.jsx';
 import { spacing } from '../../core/theme.js';
+import useOpenTaskCounts from '../../hooks/sync/useOpenTaskCounts.js';
 import { CompanyRow } from '../Companies/index.js';
 
 export default function CompanySwitcher({ company, companies, onSelect }) {
@@ -15,7 +16,7 @@ export default function CompanySwitcher({ company, companies, onSelect }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const openTasks = {};
+  const openTasks = useOpenTaskCounts();
   const tasksElsewhere = companies
     .filter(({ id }) => id !== company.id)
     .reduce((sum, { id }) => sum + (openTasks[id] ?? 0), 0);

@@ -6,6 +6,7 @@ import useDevice from '../../hooks/useDevice.js';
 import Screen from '../Screen.jsx';
 import DataLinks from './DataLinks.jsx';
 import DefaultSignature from './DefaultSignature.jsx';
+import ExactReminders from './ExactReminders.jsx';
 import SettingChoice from './SettingChoice.jsx';
 import TechnicianName from './TechnicianName.jsx';
 
@@ -24,6 +25,7 @@ export default function SettingsScreen() {
       </SectionCard>
       <SectionCard title={t('settings.reminders')} icon="bell-outline">
         <SettingChoice name="leadMinutes" options={LEAD_MINUTES} />
+        <ExactReminders />
       </SectionCard>
       <SectionCard title={t('settings.languageAndLook')} icon="translate">
         <SettingChoice name="dictationLanguage" options={['el', 'en']} />

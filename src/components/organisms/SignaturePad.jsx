@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { radius, spacing, themes } from '../../core/theme.js';
 import scaleToFit from '../../helpers/scaleToFit.js';
@@ -37,7 +37,7 @@ export default function SignaturePad({ strokes, error, onStroke }) {
           {error || t('signing.signature.hint')}
         </Text>
       </View>
-      <MeasuredView style={layout.fill}>
+      <MeasuredView style={layout.fill} onTouchStart={Keyboard.dismiss}>
         {(size) => (
           <InkCanvas
             size={size}

@@ -9,6 +9,7 @@ import { spacing } from '../../core/theme.js';
 import useReportPdf from '../../hooks/reports/useReportPdf.js';
 import useServiceQuery from '../../hooks/useServiceQuery.js';
 import Screen from '../Screen.jsx';
+import { UploadStatus } from '../Setup/index.js';
 import NextSteps from './NextSteps.jsx';
 import PdfPreview from './PdfPreview.jsx';
 import ReportNotices from './ReportNotices.jsx';
@@ -33,6 +34,7 @@ export default function ReportScreen({ navigation, route }) {
   const { number, customerId, document } = report;
   const footer = (
     <>
+      <UploadStatus reportId={reportId} />
       <NextSteps report={report} />
       <Button kind="main" icon="share-variant" loading={share.busy} onPress={() => share.run()}>
         {t('report.share')}

@@ -1,0 +1,79 @@
+import { foldText } from '@fieldslip/rules';
+import { matchCompany, readCompany } from '../../companies/companyRows.js';
+import { LOGOS_FOLDER } from '../../companies/createCompanies.js';
+import { completeTask } from '../../reports/finalize.js';
+import { filesOf } from '../archive/layout.js';
+
+/** A company added by hand takes its office's series on being linked, as it does at a scan. */
+export const prefixAfterMerge = (local, company) =>
+  company.remoteCompanyId && !local.remoteCompanyId ? company.prefix : local.prefix;
+
+async function findLocal(tx, company, choice) {
+  const match = await matchCompany(tx, company);
+  return match && !match.needsConfirmation ? match.company : readCompany(tx, choice?.mergeInto);
+}
+
+// A logo that no row takes up goes at the next start.
+async function restoreLogo({ files, newId }, archive, { logoPath }) {
+  const file = filesOf('manifest', archive.manifest).find(({ path }) => path === logoPath);
+  if (!file) return null;
+  const path = (await files.exists(logoPath)) ? `${LOGOS_FOLDER}/${newId()}.png` : logoPath;
+  await files.write(path, await archive.readFile(file.name));
+  return path;
+}
+
+async function addTechnicians(tx, companyId, technicians) {
+  const listed = await tx.all('SELECT fullName FROM technicians WHERE companyId = ?', [companyId]);
+  const names = new Set(listed.map(({ fullName }) => foldText(fullName)));
+  for (const { id, fullName, isSelf } of technicians.filter((each) => !names.has(foldText(each.fullName)))) {
+    await tx.run('INSERT OR IGNORE INTO technicians (companyId, id, fullName, isSelf) VALUES (?, ?, ?, ?)', [
+      companyId,
+      id,
+      fullName,
+      isSelf,
+    ]);
+  }
+}
+
+/** A phone that already holds the task's report knows better whether the office has been told. */
+async function oweCompletion(tx, { id: companyId }, taskId) {
+  const report = await tx.first(`SELECT 1 FROM reports WHERE companyId = ? AND taskId = ? AND status <> 'draft'`, [
+    companyId,
+    taskId,
+  ]);
+  if (!report) await completeTask(tx, { companyId, taskId });
+}
+
+async function addCompany(tx, { id, name, vatNumber, address, phone, email, prefix, createdAt, removedAt }) {
+  await tx.insert('companies', { id, name, vatNumber, address, phone, email, prefix, createdAt, removedAt });
+  return readCompany(tx, id);
+}
+
+/**
+ * Merges an archive's companies into the phone's, whose details stay. A counter only ever rises.
+ * @returns {Promise<Map<string, { id: string, isNew: boolean }>>} the phone's company for each of the archive's ids
+ */
+export const restoreCompanies = ({ database, device }, archive, choices) =>
+  database.transaction(async (tx) => {
+    const targets = new Map();
+    for (const company of archive.manifest.companies) {
+      const choice = choices.find(({ id }) => id === company.id);
+      const found = await findLocal(tx, company, choice);
+      const local = found ?? (await addCompany(tx, company));
+      await tx.update('companies', local.id, {
+        prefix: prefixAfterMerge(local, company),
+        nextNumber: Math.max(local.nextNumber, company.nextNumber, choice?.nextNumber ?? 1),
+        removedAt: company.removedAt && local.removedAt,
+      });
+      // A company that is linked here has its link, logo and roster from its office.
+      if (!local.remoteCompanyId) {
+        const { remoteCompanyId, hasPortal, portalEnabled } = company;
+        const logoPath = local.logoPath ?? (await restoreLogo(device, archive, company));
+        await tx.update('companies', local.id, { remoteCompanyId, hasPortal, portalEnabled, logoPath });
+        await addTechnicians(tx, local.id, company.technicians);
+      }
+      for (const taskId of company.owedTaskIds) await oweCompletion(tx, local, taskId);
+      targets.set(company.id, { id: local.id, isNew: !found });
+    }
+    return targets;
+  });

@@ -1,1 +1,3 @@
-export {};
+export { default as BackupHint } from './BackupHint.jsx';
+export { default as BackupScreen } from './BackupScreen.jsx';
+export { default as DeleteAllScreen } from './DeleteAllScreen.jsx';

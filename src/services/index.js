@@ -1,4 +1,5 @@
 import { createListeners } from '../helpers/listeners.js';
+import { createBackup } from './backup/index.js';
 import { createColleagues } from './companies/createColleagues.js';
 import { createCompanies } from './companies/createCompanies.js';
 import { createCases } from './customers/createCases.js';
@@ -36,6 +37,7 @@ const FACTORIES = {
   suggestions: createSuggestions,
   pdf: createPdf,
   sync: createSync,
+  backup: createBackup,
 };
 
 /** Opens the phone's data and builds every service on the device and backend that the entry point hands in. */

@@ -1,10 +1,4 @@
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-
-/** 1 is A, 26 is Z and 27 is AA. */
-const lettersOf = (ordinal) =>
-  ordinal === 0
-    ? ''
-    : lettersOf(Math.floor((ordinal - 1) / ALPHABET.length)) + ALPHABET[(ordinal - 1) % ALPHABET.length];
+import { lettersOf } from './letters.js';
 
 /** Gives every phone a prefix of its own: `B3-` is the third series of a company's second technician. */
 export function createSeries({ database: { sequelize, Series, Technician } }) {

@@ -4,6 +4,7 @@ import { createFiles } from './files.js';
 import { createPhoneTasks } from './phoneTasks.js';
 import { createSeries } from './series.js';
 import { createSweeper } from './sweeper.js';
+import { createTaskImport } from './taskImport/index.js';
 import { createTechnicians } from './technicians.js';
 import { createUploads } from './uploads/index.js';
 
@@ -14,6 +15,7 @@ const FACTORIES = {
   technicians: createTechnicians,
   companies: createCompanies,
   phoneTasks: createPhoneTasks,
+  taskImport: createTaskImport,
   uploads: createUploads,
   sweeper: createSweeper,
   erasure: createErasure,

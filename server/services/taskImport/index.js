@@ -1,0 +1,84 @@
+import { hash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { foldText } from '@fieldslip/rules';
+import { Op } from 'sequelize';
+import { MEGABYTE } from '../../limits.js';
+import { readTable } from '../tables/index.js';
+import { TableError } from '../tables/TableError.js';
+import { TASK_COLUMNS } from './columns.js';
+import { taskRowReader } from './taskRows.js';
+
+const MOST_UNPACKED_BYTES = 20 * MEGABYTE;
+
+/** Equal for two tasks that ask for the same visit. */
+function importKeyOf({ customerName, address, vatNumber, workType, notes, dueAt, technicianId }) {
+  const texts = [customerName, address, vatNumber, workType, notes, technicianId].map(foldText);
+  return hash('sha256', JSON.stringify([...texts, new Date(dueAt)]));
+}
+
+/** Tasks from a spreadsheet: `preview` saves nothing, and `save` takes the tasks of its rows that have no problem. */
+export function createTaskImport({ config: { limits }, database: { sequelize, Company, Task, Technician } }) {
+  const rosterOf = (companyId, options) => Technician.findAll({ where: { companyId, removedAt: null }, ...options });
+
+  /** Those of `tasks` that repeat neither an earlier one nor a stored one, imported or typed. */
+  async function newAmong(companyId, tasks, transaction) {
+    const keys = tasks.map(importKeyOf);
+    const stored = await Task.findAll({
+      where: {
+        companyId,
+        [Op.or]: [{ importKey: keys }, { dueAt: tasks.map(({ dueAt }) => dueAt), status: ['open', 'done'] }],
+      },
+      raw: true,
+      transaction,
+    });
+    const seen = new Set(stored.flatMap((task) => [task.importKey, importKeyOf(task)]));
+    return tasks.filter((_, at) => !seen.has(keys[at]) && seen.add(keys[at]));
+  }
+
+  return {
+    /** Answers `{ rows: [{ line, sheet, task, technicianName, problems, isDuplicate }] }` or throws a TableError. */
+    async preview(company, bytes) {
+      if (bytes.length > limits.taskFileBytes)
+        throw new TableError('tooLarge', { megabytes: limits.taskFileBytes / MEGABYTE });
+      const readRow = taskRowReader(company, await rosterOf(company.id));
+      const rows = [];
+      let characters = 0;
+      for await (const batch of readTable(bytes, TASK_COLUMNS, { mostUnpackedBytes: MOST_UNPACKED_BYTES })) {
+        if (rows.length + batch.length > limits.taskFileRows)
+          throw new TableError('tooManyRows', { most: limits.taskFileRows });
+        for (const row of batch) {
+          // A workbook can repeat one long text in every cell at no cost in bytes.
+          for (const value of Object.values(row.values)) characters += value.length;
+          if (characters > 2 * limits.taskFileBytes) throw new TableError('unpacksTooLarge');
+          rows.push(readRow(row));
+        }
+        await setImmediate();
+      }
+      if (rows.length === 0) throw new TableError('noRows');
+
+      const sound = rows.filter(({ problems }) => problems.length === 0).map(({ task }) => task);
+      const fresh = new Set(await newAmong(company.id, sound));
+      return { rows: rows.map((row) => ({ ...row, isDuplicate: row.problems.length === 0 && !fresh.has(row.task) })) };
+    },
+
+    /** Answers `{ created, duplicates }`. The task of a technician who was removed since the preview goes to anyone. */
+    save: ({ id: companyId }, tasks) =>
+      sequelize.transaction(async (transaction) => {
+        await Company.findByPk(companyId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+        const roster = new Set(
+          (await rosterOf(companyId, { lock: transaction.LOCK.SHARE, transaction })).map(({ id }) => id),
+        );
+        const fresh = await newAmong(companyId, tasks, transaction);
+        await Task.bulkCreate(
+          fresh.map((task) => ({
+            ...task,
+            companyId,
+            technicianId: roster.has(task.technicianId) ? task.technicianId : null,
+            importKey: importKeyOf(task),
+          })),
+          { transaction, returning: false },
+        );
+        return { created: fresh.length, duplicates: tasks.length - fresh.length };
+      }),
+  };
+}

@@ -76,6 +76,8 @@ export default defineConfig([
     files: ['server/**', 'dev/**', 'test/**', 'bench/**', 'plugins/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  // fast-check's docs call everything through its default export.
+  { files: ['test/**'], rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   // Playwright names its fixtures' callback `use`, which is no React hook.
   { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

@@ -1,28 +1,58 @@
-import * as backup from '../screens/Backup/index.js';
-import * as companies from '../screens/Companies/index.js';
-import * as customers from '../screens/Customers/index.js';
-import * as editor from '../screens/Editor/index.js';
-import * as history from '../screens/History/index.js';
-import * as home from '../screens/Home/index.js';
-import * as reports from '../screens/Reports/index.js';
-import * as settings from '../screens/Settings/index.js';
-import * as setup from '../screens/Setup/index.js';
-import * as signing from '../screens/Signing/index.js';
+import { BackupScreen, DeleteAllScreen } from '../screens/Backup/index.js';
+import { CompaniesScreen, CompanyScreen } from '../screens/Companies/index.js';
+import {
+  CustomerEditScreen,
+  CustomerEraseScreen,
+  CustomerScreen,
+  CustomersScreen,
+} from '../screens/Customers/index.js';
+import { EditorScreen } from '../screens/Editor/index.js';
+import { AllReportsScreen, EquipmentScreen } from '../screens/History/index.js';
+import { HomeScreen } from '../screens/Home/index.js';
+import { ReportScreen } from '../screens/Reports/index.js';
+import { PrivacyScreen, SettingsScreen } from '../screens/Settings/index.js';
+import { ScanScreen } from '../screens/Setup/index.js';
+import { ReviewScreen, SignatureScreen } from '../screens/Signing/index.js';
 
-const TABS = {
-  Home: { label: 'common.tabs.home', icon: 'home-variant-outline', activeIcon: 'home-variant' },
-  Companies: { label: 'common.tabs.companies', icon: 'office-building-outline', activeIcon: 'office-building' },
-  Customers: { label: 'common.tabs.customers', icon: 'account-multiple-outline', activeIcon: 'account-multiple' },
-};
+export const tabRoutes = [
+  {
+    name: 'Home',
+    component: HomeScreen,
+    labelKey: 'common.tabs.home',
+    icon: 'home-variant-outline',
+    activeIcon: 'home-variant',
+  },
+  {
+    name: 'Companies',
+    component: CompaniesScreen,
+    labelKey: 'common.tabs.companies',
+    icon: 'office-building-outline',
+    activeIcon: 'office-building',
+  },
+  {
+    name: 'Customers',
+    component: CustomersScreen,
+    labelKey: 'common.tabs.customers',
+    icon: 'account-multiple-outline',
+    activeIcon: 'account-multiple',
+  },
+];
 
-const IDS = { Editor: ({ params }) => params.draftId, Report: ({ params }) => params.reportId };
-
-const routes = [home, companies, customers, backup, editor, history, reports, settings, setup, signing]
-  .flatMap((area) => Object.entries(area))
-  .filter(([name]) => name.endsWith('Screen'))
-  .map(([name, component]) => ({ name: name.replace(/Screen$/, ''), component }));
-
-export const tabRoutes = routes.filter(({ name }) => name in TABS).map((route) => ({ ...route, ...TABS[route.name] }));
-export const stackRoutes = routes
-  .filter(({ name }) => !(name in TABS))
-  .map((route) => ({ ...route, getId: IDS[route.name] }));
+// `getId` gives each draft and report its own screen instance, so no state carries over between records.
+export const stackRoutes = [
+  { name: 'Company', component: CompanyScreen },
+  { name: 'Scan', component: ScanScreen },
+  { name: 'Customer', component: CustomerScreen },
+  { name: 'CustomerEdit', component: CustomerEditScreen },
+  { name: 'CustomerErase', component: CustomerEraseScreen },
+  { name: 'AllReports', component: AllReportsScreen },
+  { name: 'Equipment', component: EquipmentScreen },
+  { name: 'Editor', component: EditorScreen, getId: ({ params }) => params.draftId },
+  { name: 'Review', component: ReviewScreen },
+  { name: 'Signature', component: SignatureScreen },
+  { name: 'Report', component: ReportScreen, getId: ({ params }) => params.reportId },
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Backup', component: BackupScreen },
+  { name: 'Privacy', component: PrivacyScreen },
+  { name: 'DeleteAll', component: DeleteAllScreen },
+];

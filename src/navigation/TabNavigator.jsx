@@ -24,9 +24,9 @@ export default function TabNavigator() {
     tabBarIconStyle: styles.pill,
     tabBarStyle: { height: BAR_HEIGHT + bottom },
   };
-  const optionsOf = ({ label, icon, activeIcon }) => ({
-    title: t(label),
-    tabBarAccessibilityLabel: t(label),
+  const getTabOptions = ({ labelKey, icon, activeIcon }) => ({
+    title: t(labelKey),
+    tabBarAccessibilityLabel: t(labelKey),
     tabBarIcon: ({ focused, color }) => (
       <View style={[styles.pill, focused && { backgroundColor: colors.infoContainer }]}>
         <Icon name={focused ? activeIcon : icon} color={color} />
@@ -37,7 +37,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator screenOptions={screenOptions}>
       {tabRoutes.map((route) => (
-        <Tabs.Screen key={route.name} name={route.name} component={route.component} options={optionsOf(route)} />
+        <Tabs.Screen key={route.name} name={route.name} component={route.component} options={getTabOptions(route)} />
       ))}
     </Tabs.Navigator>
   );

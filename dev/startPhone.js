@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import zxingWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import { createBackend } from '../src/services/api/index.js';
 import { controls, device } from './device/index.js';
+import './phone.css';
 import { apiUrl } from './settings.js';
 
 export default async function startPhone() {

@@ -12,7 +12,7 @@ import PdfViewer from './PdfViewer.jsx';
 import printer from './printer.js';
 import { notifications, reminders } from './reminders.js';
 import sharing from './sharing.js';
-import { connection, sqlite } from './sqlite.js';
+import { connection, loadDatabase, sqlite } from './sqlite.js';
 
 /** The phone's own wrappers wherever their library runs in a browser, and stand-ins for the rest. */
 export const device = {
@@ -35,4 +35,4 @@ export const device = {
 };
 
 /** The other side of the stand-ins: what a phone's owner or its system would do to the app. */
-export const controls = { connection, microphone, notifications };
+export const controls = { connection, loadDatabase, microphone, notifications };

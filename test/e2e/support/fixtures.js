@@ -1,6 +1,7 @@
 /* eslint no-empty-pattern: ["error", { "allowObjectPatternsAsParameters": true }] -- Playwright requires the pattern */
 import { test as base, expect } from '@playwright/test';
 import { chromiumOptions } from '../../../dev/host/chromium.js';
+import { startServer } from '../../support/server.js';
 import { createFakeCamera } from './fakeCamera.js';
 import { openPhoneIn, PHONE_CONTEXT } from './phone.js';
 import { createWatchdog, LOCAL_ONLY_ARGS } from './watchdog.js';
@@ -54,6 +55,16 @@ export const test = base.extend({
       await context.close();
     }
   },
+
+  /** The real server, with one database and files directory per worker. Connect a phone with `apiUrl: server.url`. */
+  server: [
+    async ({}, use) => {
+      const server = await startServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
 
   /** A phone whose build has no backend address. */
   phone: async ({ openPhone }, use) => use(await openPhone()),

@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 export const PHONE_CONTEXT = {
   viewport: { width: 360, height: 740 },
   timezoneId: 'Europe/Athens',
@@ -14,17 +16,22 @@ export async function openPhoneIn(context, { previewUrl, apiUrl = '', before }) 
   const page = await context.newPage();
   const system = page.getByRole('complementary', { name: 'Phone system' });
   const speech = system.getByLabel('Stand-in for speech');
-  const started = () => page.locator('#root > *').first().waitFor({ state: 'attached', timeout: START_TIMEOUT });
   const ownFiles = `${previewUrl}/**`;
+
+  async function waitForFirstRender() {
+    const hasBundle = await page.evaluate(() => 'expo' in window);
+    if (!hasBundle) throw new Error(`The bundle at ${previewUrl} failed to load. See the Metro log.`);
+    await page.locator('#root > *').first().waitFor({ state: 'attached', timeout: START_TIMEOUT });
+  }
 
   async function restart() {
     await page.reload({ timeout: START_TIMEOUT });
-    await started();
+    await waitForFirstRender();
   }
 
   await before?.(page);
   await page.goto(`${previewUrl}/?${new URLSearchParams({ phone: '', api: apiUrl })}`, { timeout: START_TIMEOUT });
-  await started();
+  await waitForFirstRender();
 
   return Object.assign(page, {
     restart,
@@ -38,6 +45,21 @@ export async function openPhoneIn(context, { previewUrl, apiUrl = '', before }) 
     /** Rows from the app's own database. */
     sql: (sql, params = []) =>
       page.evaluate(async (query) => (await window.preview.connection()).getAllAsync(...query), [sql, params]),
+
+    /** Replaces the app's database with the closed or checkpointed SQLite file at `filePath`, then restarts the app. */
+    async loadDatabase(filePath) {
+      if (statSync(`${filePath}-wal`, { throwIfNoEntry: false })?.size > 0) {
+        throw new Error(`${filePath} has a non-empty write-ahead log. Close the database first.`);
+      }
+      // With a file input, Chromium reads the file from disk, so its size is not limited by the DevTools protocol.
+      const fileInput = await page.evaluateHandle(() =>
+        Object.assign(document.createElement('input'), { type: 'file' }),
+      );
+      await fileInput.evaluate((input) => document.body.append(input));
+      await fileInput.setInputFiles(filePath);
+      await fileInput.evaluate((input) => window.preview.loadDatabase(input.files[0]));
+      await restart();
+    },
 
     storedFiles: (folder = '') => page.evaluate((path) => window.preview.device.files.list(path), folder),
 

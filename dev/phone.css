@@ -1,0 +1,4 @@
+/* A native multiline TextInput grows with its content. */
+textarea {
+  field-sizing: content;
+}

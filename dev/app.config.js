@@ -6,5 +6,5 @@ export default {
   version: manifest.version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../src/assets/icon.png' },
 };

@@ -50,6 +50,8 @@ export default {
   list,
   remove: async (path) => forget([path, ...(await list(path))]),
   discard: async (uri) => URL.revokeObjectURL(uri),
+  // Temporary files are object URLs, which a reload revokes.
+  clearTemporary: async () => {},
   uploadPart: async (path, { name, type }) => new File([await load(path)], name, { type }),
 
   async move(from, to) {

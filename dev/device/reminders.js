@@ -48,7 +48,6 @@ export const reminders = {
   },
 
   async schedule(reminder) {
-    if (reminder.at && reminder.at <= new Date()) throw new Error('iOS refuses a reminder in the past');
     const others = (await keys(pending)).filter((id) => id !== reminder.id);
     if (others.length >= MOST_PENDING_ON_IOS) throw new Error('iOS holds no more reminders');
     await set(reminder.id, reminder, pending);
@@ -59,6 +58,7 @@ export const reminders = {
 
   async cancel(id) {
     clearTimeout(timers.get(id));
+    dismiss(id);
     await del(id, pending);
   },
 

@@ -17,7 +17,7 @@ const CANDIDATES = [
   ]),
 ];
 
-function findChromium() {
+export function findChromium() {
   const chosen = process.env.CHROMIUM_PATH;
   const found = (chosen ? [chosen] : CANDIDATES)
     .map((candidate) => which.sync(candidate, { nothrow: true }))

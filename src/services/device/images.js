@@ -2,6 +2,12 @@ import { Mutex } from 'async-mutex';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import AppError from '../../helpers/AppError.js';
+import { createPermission } from './permission.js';
+
+const cameraPermission = createPermission(
+  ImagePicker.getCameraPermissionsAsync,
+  ImagePicker.requestCameraPermissionsAsync,
+);
 
 // A picture is decoded at full size, so two at once can exhaust a phone's memory.
 const decoding = new Mutex();
@@ -9,8 +15,7 @@ const decoding = new Mutex();
 const urisOf = (result) => (result?.assets ?? []).map((asset) => asset.uri);
 
 async function takePhoto() {
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  if (!granted) throw new AppError('errors.cameraDenied');
+  if ((await cameraPermission.requestAccess()) !== 'granted') throw new AppError('errors.cameraDenied');
   return ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
 }
 
@@ -21,19 +26,22 @@ const chooseFromGallery = (limit) =>
     selectionLimit: limit,
   });
 
-async function render(uri, { longEdge, format, quality, crop }) {
+async function renderImage(uri, { longEdge, format, quality, crop }) {
   const context = ImageManipulator.manipulate(uri);
-  let upright, shrunk;
+  let decodedImage, resizedImage;
   try {
     if (crop) context.crop(crop);
-    // Only the decoded image knows its upright size. Resizing would enlarge a small one, and stretch given both sides.
-    upright = await context.renderAsync();
-    const side = upright.width >= upright.height ? 'width' : 'height';
-    if (upright[side] > longEdge) shrunk = await context.resize({ [side]: longEdge }).renderAsync();
-    const saved = await (shrunk ?? upright).saveAsync({ format, compress: quality ?? 1 });
+    // Only decoding applies the EXIF orientation. `resize` enlarges small images, and distorts if given both dimensions.
+    decodedImage = await context.renderAsync().catch((cause) => {
+      throw new AppError('errors.unreadableImage', { cause });
+    });
+    const longDimension = decodedImage.width >= decodedImage.height ? 'width' : 'height';
+    if (decodedImage[longDimension] > longEdge)
+      resizedImage = await context.resize({ [longDimension]: longEdge }).renderAsync();
+    const saved = await (resizedImage ?? decodedImage).saveAsync({ format, compress: quality ?? 1 });
     return { uri: saved.uri, width: saved.width, height: saved.height };
   } finally {
-    [context, upright, shrunk].forEach((held) => held?.release());
+    [context, decodedImage, resizedImage].forEach((sharedObject) => sharedObject?.release());
   }
 }
 
@@ -47,10 +55,5 @@ export default {
   /** What was picked while Android had ended the app behind the camera. It answers once. */
   recoverPick: async () => urisOf(await ImagePicker.getPendingResultAsync()),
 
-  render: (uri, options) =>
-    decoding
-      .runExclusive(() => render(uri, options))
-      .catch((cause) => {
-        throw new AppError('errors.unreadableImage', { cause });
-      }),
+  render: (uri, options) => decoding.runExclusive(() => renderImage(uri, options)),
 };

@@ -13,14 +13,15 @@ import useOnline from '../hooks/useOnline.js';
 import layout from '../styles/layout.js';
 
 /**
- * The frame of every screen. `footer` holds the buttons of the bottom bar. Children scroll, padded and spaced, unless
- * `scroll` is false: then they fill the screen, and a list takes `layout.page` as its content style.
+ * The layout of every screen. `banner` is fixed below the top bar, and `footer` is rendered in the bottom action bar.
+ * Children are wrapped in a padded scroll view unless `scroll` is false; a list then uses `layout.page` itself.
  */
 export default function Screen({
   title,
   subtitle,
   actions,
   onBack,
+  banner,
   footer,
   scroll = true,
   scrollRef,
@@ -47,6 +48,7 @@ export default function Screen({
         onBack={isTab ? undefined : (onBack ?? navigation.goBack)}
       />
       {!isOnline && <OfflineStrip />}
+      {banner}
       <View style={[layout.fill, { paddingLeft: left, paddingRight: right, paddingBottom: footer ? 0 : bottomInset }]}>
         {scroll ? (
           <KeyboardAwareScrollView

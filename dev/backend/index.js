@@ -1,34 +1,33 @@
 import { AxiosError, CanceledError } from 'axios';
 import { createBackend } from '../../src/services/api/index.js';
 import { createMemoryOffice } from './memoryOffice.js';
-import { answer, refusal } from './memoryRoutes.js';
+import { createErrorResponse, routeRequest } from './memoryRoutes.js';
 
 const API_URL = 'https://memory.invalid';
 
-const timeOut = () => Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT));
+const rejectWithTimeout = () => Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT));
 
 const MODES = {
-  succeed: (serve) => serve(),
-  timeOut,
-  loseReply: (serve) => serve().then(timeOut),
-  hang: () => new Promise(() => {}),
+  succeed: (handleRequest) => handleRequest(),
+  timeOut: rejectWithTimeout,
+  dropResponse: (handleRequest) => handleRequest().then(rejectWithTimeout),
   html: () => ({ status: 200, html: '<!doctype html><title>Sign in to this network</title>' }),
 };
 
-const responseOf = ({ status, body, html, bytes }) => ({
+const toAxiosResponse = ({ status, body, html, bytes }) => ({
   status,
   headers: { 'content-type': html === undefined ? 'application/json' : 'text/html' },
   data: html ?? bytes ?? JSON.stringify(body) ?? '',
 });
 
-const untilAborted = (reply, signal) =>
+const rejectOnAbort = (promise, signal) =>
   new Promise((resolve, reject) => {
-    const abort = () => reject(new CanceledError());
-    signal?.addEventListener('abort', abort);
-    reply.then(resolve, reject).finally(() => signal?.removeEventListener('abort', abort));
+    const onAbort = () => reject(new CanceledError());
+    signal?.addEventListener('abort', onAbort);
+    promise.then(resolve, reject).finally(() => signal?.removeEventListener('abort', onAbort));
   });
 
-/** The backend's stand-in. It answers below axios, so the app's own client runs as it does on a phone. */
+/** The in-memory backend. It is an axios adapter, so the app's own API client runs unchanged on top of it. */
 export function createMemoryBackend() {
   const offices = [];
   return {
@@ -38,24 +37,25 @@ export function createMemoryBackend() {
     },
 
     /**
-     * One phone's line to it. Set `mode` to a name in MODES, to a status to refuse with, or to a function
-     * `(request, serve)` that answers either of those or a reply of its own.
+     * Returns one phone's connection: `{ backend, requests, mode }`. Set `mode` to a key of MODES, an error status, a
+     * response `{ status, body | html | bytes }`, or a function `(request, handleRequest)` that returns one of those.
      */
     connect() {
       const connection = { mode: 'succeed', requests: [] };
 
-      async function replyTo(request) {
-        const serve = () => answer(offices, request);
-        const mode = typeof connection.mode === 'function' ? await connection.mode(request, serve) : connection.mode;
-        if (typeof mode === 'number') return refusal(mode, `Refused with ${mode}`);
-        return typeof mode === 'string' ? MODES[mode](serve) : mode;
+      async function getResponse(request) {
+        const handleRequest = () => routeRequest(offices, request);
+        const mode =
+          typeof connection.mode === 'function' ? await connection.mode(request, handleRequest) : connection.mode;
+        if (typeof mode === 'number') return createErrorResponse(mode, `Injected HTTP ${mode}`);
+        return typeof mode === 'string' ? MODES[mode](handleRequest) : mode;
       }
 
       async function adapter({ method, url, headers, data, timeout, signal }) {
-        const { origin, pathname } = new URL(url, API_URL);
-        const request = { line: `${method} ${pathname}`, origin, headers, timeout };
+        const { origin, pathname: path } = new URL(url, API_URL);
+        const request = { method, origin, path, headers, data, timeout, signal };
         connection.requests.push(request);
-        return responseOf(await untilAborted(replyTo({ ...request, data }), signal));
+        return toAxiosResponse(await rejectOnAbort(getResponse(request), signal));
       }
 
       return Object.assign(connection, { backend: createBackend({ apiUrl: API_URL, adapter }) });

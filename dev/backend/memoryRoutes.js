@@ -1,10 +1,15 @@
-import { isValidVat, reportSchema } from '@fieldslip/rules';
+import { isDeepStrictEqual } from 'node:util';
+import { isValidVat, LIMITS, reportSchema } from '@fieldslip/rules';
 
 export const FIXED_BUSINESS = { name: 'Example Ltd', address: '1 Main St, Athens' };
 
-export const refusal = (status, code) => ({ status, body: { code, message: code } });
+const PDF_SIGNATURE = Buffer.from('%PDF-');
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-const bytesOf = async (file) => new Uint8Array(await file.arrayBuffer());
+export const createErrorResponse = (status, message) => ({ status, body: { code: 'error', message } });
+
+const readBytes = async (file) => new Uint8Array(await file.arrayBuffer());
+const hasSignature = (bytes, signature) => signature.equals(bytes.subarray(0, signature.length));
 
 function listTechnicians({ office, technician, headers }) {
   const installationId = headers.get('Installation-Id');
@@ -18,60 +23,82 @@ function listTechnicians({ office, technician, headers }) {
 }
 
 function listTasks({ office, technician }) {
-  const own = office.tasks.filter(({ technicianId }) => [null, technician.id].includes(technicianId));
-  return { status: 200, body: own.map(({ technicianId, ...task }) => task) };
+  const visibleTasks = office.tasks.filter(({ technicianId }) => [null, technician.id].includes(technicianId));
+  return { status: 200, body: visibleTasks.map(({ technicianId, ...task }) => task) };
 }
 
-function finishTask({ office, id }) {
-  const task = office.tasks.find((each) => each.id === id);
-  if (!task) return refusal(404, 'notFound');
+function completeTask({ office, id }) {
+  const task = office.tasks.find((candidate) => candidate.id === id);
+  if (!task) return createErrorResponse(404, 'Unknown task');
   task.status = 'done';
   return { status: 204 };
 }
 
+/** Returns the error response for an invalid upload, or null. */
+function validateUpload({ document, pdf, photos }) {
+  try {
+    reportSchema.validateSync(document);
+  } catch (error) {
+    return createErrorResponse(400, `report.${error.path}: invalid`);
+  }
+  if (!hasSignature(pdf, PDF_SIGNATURE)) return createErrorResponse(400, 'pdf: not a PDF file');
+  if (photos.length !== document.photos.length || !photos.every((photo) => hasSignature(photo, JPEG_SIGNATURE))) {
+    return createErrorResponse(400, `photos: expected ${document.photos.length} JPEG files`);
+  }
+  if (pdf.length > LIMITS.pdfBytes || photos.some((photo) => photo.length > LIMITS.photoBytes)) {
+    return createErrorResponse(413, 'A file exceeds its size limit');
+  }
+  return null;
+}
+
 async function storeReport({ office, data }) {
   const document = JSON.parse(data.get('report'));
-  const files = [...data.getAll('pdf'), ...data.getAll('photos')];
-  if (!reportSchema.isValidSync(document) || files.length !== document.photos.length + 1)
-    return refusal(400, 'invalid');
-  const [pdf, ...photos] = await Promise.all(files.map(bytesOf));
-  const held = office.reports.get(document.id);
-  if (held && JSON.stringify(held.document) !== JSON.stringify(document)) return refusal(409, 'conflict');
-  if (!held) office.reports.set(document.id, { document, pdf, photos });
-  return { status: held ? 200 : 201, body: { id: document.id } };
+  const [pdf, ...photos] = await Promise.all([data.get('pdf'), ...data.getAll('photos')].map(readBytes));
+  const errorResponse = validateUpload({ document, pdf, photos });
+  if (errorResponse) return errorResponse;
+
+  const storedReport = office.reports.get(document.id);
+  if (storedReport && !isDeepStrictEqual(storedReport.document, document)) {
+    return createErrorResponse(409, 'A different document has this id');
+  }
+  if (!storedReport) office.reports.set(document.id, { document, pdf, photos });
+  return { status: storedReport ? 200 : 201, body: { id: document.id } };
 }
 
-function serveLogo({ offices, id }) {
+function getLogo({ offices, id }) {
   const logo = offices.find((office) => office.id === id)?.logo;
-  return logo ? { status: 200, bytes: logo } : refusal(404, 'notFound');
+  return logo ? { status: 200, bytes: logo } : createErrorResponse(404, 'The company has no logo');
 }
 
-const lookUpVat = ({ id }) => (isValidVat(id) ? { status: 200, body: FIXED_BUSINESS } : refusal(400, 'invalid'));
+const lookupVat = ({ id }) =>
+  isValidVat(id) ? { status: 200, body: FIXED_BUSINESS } : createErrorResponse(400, 'vat: invalid');
 
-const withToken = (handler) => (request) => {
+const requireToken = (handler) => (request) => {
   const isCaller = ({ code }) => code && request.headers.get('Authorization') === `Bearer ${code.portalToken}`;
   const office = request.offices.find(({ technicians }) => technicians.some(isCaller));
-  if (!office) return refusal(401, 'unauthorized');
+  if (!office) return createErrorResponse(401, 'Unknown token');
   return handler({ ...request, office, technician: office.technicians.find(isCaller) });
 };
 
-const ofOwnCompany = (handler) =>
-  withToken((request) => (request.id === request.office.id ? handler(request) : refusal(401, 'unauthorized')));
+const requireCompanyToken = (handler) =>
+  requireToken((request) =>
+    request.id === request.office.id ? handler(request) : createErrorResponse(401, 'Token of another company'),
+  );
 
 const ROUTES = [
-  [/^get \/companies\/([^/]+)\/technicians$/, ofOwnCompany(listTechnicians)],
-  [/^get \/companies\/([^/]+)\/tasks$/, ofOwnCompany(listTasks)],
-  [/^post \/companies\/([^/]+)\/reports$/, ofOwnCompany(storeReport)],
-  [/^post \/tasks\/([^/]+)\/done$/, withToken(finishTask)],
-  [/^get \/companies\/([^/]+)\/logo$/, serveLogo],
-  [/^get \/registry\/vat\/([^/]+)$/, lookUpVat],
+  [/^get \/companies\/([^/]+)\/technicians$/, requireCompanyToken(listTechnicians)],
+  [/^get \/companies\/([^/]+)\/tasks$/, requireCompanyToken(listTasks)],
+  [/^post \/companies\/([^/]+)\/reports$/, requireCompanyToken(storeReport)],
+  [/^post \/tasks\/([^/]+)\/done$/, requireToken(completeTask)],
+  [/^get \/companies\/([^/]+)\/logo$/, getLogo],
+  [/^get \/registry\/vat\/([^/]+)$/, lookupVat],
 ];
 
-/** Answers `{ status, body }` to a request whose `line` is like `get /companies/ID/tasks`. */
-export async function answer(offices, request) {
+/** Dispatches on `request.method` and `request.path`. Returns `{ status, body }` or `{ status, bytes }`. */
+export async function routeRequest(offices, request) {
   for (const [pattern, handler] of ROUTES) {
-    const [, id] = pattern.exec(request.line) ?? [];
+    const [, id] = pattern.exec(`${request.method} ${request.path}`) ?? [];
     if (id) return handler({ ...request, offices, id: decodeURIComponent(id) });
   }
-  return refusal(404, 'notFound');
+  return createErrorResponse(404, 'Unknown route');
 }

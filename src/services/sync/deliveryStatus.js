@@ -7,7 +7,7 @@ const needsRescan = ({ hasPortal, portalEnabled, portalToken, refreshProblem }) 
 // A refusal that came back from a backup has no row, and waits for a rescan like everything else there.
 const errorOf = (row) => new BackendError(row?.problem ?? 'unauthorized', { reason: row?.reason });
 
-/** How a company stands with its office: what it still owes, and what is in the way. Null for an erased company. */
+/** Returns a company's unsent counts and the error that blocks them, or null when `companyId` does not exist. */
 export async function companyStatus(tx, companyId) {
   const company = await readCompany(tx, companyId);
   if (!company) return null;
@@ -19,7 +19,8 @@ export async function companyStatus(tx, companyId) {
   );
   const refusal = await tx.first(
     `SELECT problem, reason FROM delivery_failures WHERE companyId = ?
-       AND (kind = 'task' OR EXISTS (SELECT 1 FROM reports WHERE id = itemId AND uploadState = 'failed'))`,
+       AND (kind = 'task' OR EXISTS (SELECT 1 FROM reports WHERE id = itemId AND uploadState = 'failed'))
+     ORDER BY problem = 'unauthorized' DESC`,
     [companyId],
   );
   return {
@@ -33,7 +34,7 @@ export async function companyStatus(tx, companyId) {
   };
 }
 
-/** The same for one signed report. Null for an erased one. */
+/** Returns a report's upload state and the error that blocks it, or null when `reportId` does not exist. */
 export async function reportStatus(tx, reportId) {
   const report = await tx.first('SELECT companyId, uploadState FROM reports WHERE id = ?', [reportId]);
   if (!report) return null;

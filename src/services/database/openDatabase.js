@@ -57,8 +57,11 @@ export async function openDatabase(sqlite) {
     /** Hears of each committed write that changed a row. */
     subscribe: listeners.subscribe,
 
-    /** Drops the copies of erased rows that the write-ahead log still holds. */
-    purgeLog: () => inTurn(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
+    /**
+     * Truncates the write-ahead log, which still contains deleted rows. It never rejects: the deletion is already
+     * committed, and start-up repeats the checkpoint.
+     */
+    purgeLog: () => inTurn(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => {}),
 
     /** Deletes the database's files. The next query finds an empty one. */
     destroy: () =>

@@ -41,11 +41,12 @@ export async function openSettings({ keyValue, files, newId }) {
 
     /** Stores the default signature's PNG, or removes it for null. */
     async setSignature(png) {
-      const earlierPath = current.signaturePath;
+      const previousPath = current.signaturePath;
       const signaturePath = png && `${SETTINGS_FOLDER}/signature-${newId()}.png`;
       if (png) await files.write(signaturePath, png);
       await update({ signaturePath });
-      if (earlierPath) await files.remove(earlierPath);
+      // The setting is already stored. If this removal fails, the start-up cleanup deletes the file.
+      if (previousPath) await files.remove(previousPath).catch(() => {});
     },
   };
 }

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, TextInput, useTheme } from 'react-native-paper';
+import { TextInput, useTheme } from 'react-native-paper';
 import { radius, spacing } from '../../core/theme.js';
+import ErrorText from './ErrorText.jsx';
 import QuietText from './QuietText.jsx';
 
-/** `error` and `help` are finished text. `style` places the whole field; other props go to Paper's input. */
-export default function TextField({ label, error, help, style, inputStyle, ...props }) {
+/**
+ * `error` and `help` are translated text. `isInvalid` marks the field without a message. `style` applies to the
+ * container; other props are passed to Paper's input.
+ */
+export default function TextField({ label, error, isInvalid = Boolean(error), help, style, inputStyle, ...props }) {
   const { colors, dark } = useTheme();
   return (
     <View style={style}>
@@ -12,19 +16,15 @@ export default function TextField({ label, error, help, style, inputStyle, ...pr
         mode="outlined"
         label={label}
         aria-label={label}
-        aria-invalid={Boolean(error)}
+        aria-invalid={isInvalid}
         accessibilityHint={error || help}
-        error={Boolean(error)}
+        error={isInvalid}
         keyboardAppearance={dark ? 'dark' : 'light'}
         outlineStyle={styles.outline}
         style={[{ backgroundColor: colors.surface }, inputStyle]}
         {...props}
       />
-      {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="bodyMedium" style={[styles.note, { color: colors.danger }]}>
-          {error}
-        </Text>
-      )}
+      <ErrorText style={styles.note}>{error}</ErrorText>
       {!error && Boolean(help) && <QuietText style={styles.note}>{help}</QuietText>}
     </View>
   );

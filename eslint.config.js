@@ -1,6 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { phoneRuntimeRules } from './dev/lint/phoneRuntimeRules.js';
 
 // A layer imports only from the layers after it.
 const LAYERS = [
@@ -19,8 +20,6 @@ const layerZones = LAYERS.slice(1).map((layer, above) => ({
   target: `./src/${layer}`,
   from: LAYERS.slice(0, above + 1).map((name) => `./src/${name}`),
 }));
-
-const missingInHermes = 'Hermes lacks this.';
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', 'android/', 'ios/', 'test-results/', 'playwright-report/']),
@@ -51,25 +50,7 @@ export default defineConfig([
     files: ['src/**', 'rules/**', 'App.js', 'index.js', 'i18n.js'],
     rules: {
       'no-console': 'error',
-      'no-restricted-properties': [
-        'error',
-        ...['toSorted', 'isWellFormed', 'toWellFormed'].map((property) => ({ property, message: missingInHermes })),
-        ...Object.entries({
-          Object: ['groupBy'],
-          Map: ['groupBy'],
-          Array: ['fromAsync'],
-          Intl: [
-            'DisplayNames',
-            'DurationFormat',
-            'ListFormat',
-            'Locale',
-            'PluralRules',
-            'RelativeTimeFormat',
-            'Segmenter',
-          ],
-        }).flatMap(([object, names]) => names.map((property) => ({ object, property, message: missingInHermes }))),
-        { property: 'toLocaleUpperCase', message: 'Phones differ on Greek accents: write capitals literally.' },
-      ],
+      ...phoneRuntimeRules,
     },
   },
   {

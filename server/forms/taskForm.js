@@ -1,5 +1,6 @@
-import { longText, shortText, vatField, WORK_TYPES } from '@fieldslip/rules';
-import { string } from 'yup';
+import { longText, parseClock, problemTest, shortText, vatField, WORK_TYPES } from '@fieldslip/rules';
+import { object, string } from 'yup';
+import { instantAt } from '../services/zonedTimes.js';
 
 const orNull = (field) =>
   field
@@ -16,3 +17,21 @@ export const taskFields = {
   workType: orNull(string().oneOf(WORK_TYPES, 'workTypeUnknown')),
   notes: longText().default(''),
 };
+
+const isValidDay = (day) => /^2\d{3}-\d\d-\d\d$/.test(day) && instantAt(day, '12:00', 'UTC') !== null;
+
+/** Returns the message key for an invalid `time`, or null. */
+function getTimeError(time, day, timeZone) {
+  if (!time) return 'time';
+  return isValidDay(day) && !instantAt(day, time, timeZone) ? 'timeSkipped' : null;
+}
+
+export const createTaskFormSchema = ({ timeZone, technicianIds }) =>
+  object({
+    ...taskFields,
+    technicianId: orNull(string().oneOf(technicianIds, 'technicianUnknown')),
+    dueDay: string().test('day', 'day', isValidDay),
+    dueTime: string()
+      .transform((input) => parseClock(input) ?? '')
+      .test(problemTest((time, { parent }) => getTimeError(time, parent.dueDay, timeZone))),
+  });

@@ -1,0 +1,30 @@
+import { createCustomers } from './customers.js';
+import { createErasurePlans } from './erasurePlans.js';
+import { createInvoicing } from './invoicing.js';
+import { createOverview } from './overview.js';
+import { createReportDetails } from './reportDetails.js';
+import { createReportIndex } from './reportIndex/index.js';
+import { createReportFilter } from './reportSearch/filter.js';
+import { createReportSearch } from './reportSearch/index.js';
+import { createSessions } from './sessions.js';
+import { createTasks } from './tasks.js';
+
+/** The services that only the office pages use. `services` is the result of `createServices`. */
+export function createOfficeServices({ database, services: { erasure, technicians } }) {
+  const reportIndex = createReportIndex({ database });
+  const customers = createCustomers({ database });
+  const reportFilter = createReportFilter({ database, customers });
+  const reportSearch = createReportSearch({ database, reportFilter });
+
+  return {
+    reportIndex,
+    customers,
+    reportSearch,
+    reportDetails: createReportDetails({ database }),
+    invoicing: createInvoicing({ reportIndex, reportFilter }),
+    tasks: createTasks({ database, technicians, reportIndex }),
+    overview: createOverview({ database, reportSearch }),
+    erasurePlans: createErasurePlans({ database, erasure, reportIndex, customers }),
+    sessions: createSessions({ database }),
+  };
+}

@@ -1,0 +1,66 @@
+import { searchWords } from '@fieldslip/rules';
+import { MAX_QUERY_TERM_LENGTH } from '../reportIndex/entries.js';
+
+// For a substring of more terms than this, scanning the company's entries is faster than the GIN index.
+const MAX_EXPANDED_TERMS = 300;
+const SELECT_MATCHING_TERMS = `
+  SELECT term FROM search_terms WHERE company_id = $companyId AND term LIKE $pattern LIMIT ${MAX_EXPANDED_TERMS + 1}`;
+
+/** Each predicate binds the filter value of the same name. */
+const VALUE_PREDICATES = {
+  technician: 'technician_id = $technician',
+  workType: 'work_type = $workType',
+  invoicing: 'state = $invoicing',
+  from: 'arrival_at >= $from',
+  to: `arrival_at < $to || 'T24'`,
+  report: 'id = $report',
+  maxEntryId: 'entry_id <= $maxEntryId',
+};
+
+/** The predicate for each value of the `only` filter. */
+const SUBSET_PREDICATES = {
+  duplicates: 'has_duplicate_number',
+  // A task that was created after the report and is done is the follow-up, even if its report has not been uploaded.
+  followUps: `needs_follow_up AND NOT EXISTS (
+    SELECT FROM tasks WHERE tasks.company_id = report_index.company_id AND tasks.case_id = report_index.case_id
+      AND (status = 'open' OR status = 'done' AND created_at > received_at))`,
+};
+
+const toLikePattern = (substring) => `%${substring.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** Translates a report filter to SQL on `report_index`. Lists, exports and invoicing all use it. */
+export function createReportFilter({ database, customers }) {
+  async function buildTermPredicate(companyId, queryTerm, bindName) {
+    const substring = [...queryTerm].slice(0, MAX_QUERY_TERM_LENGTH).join('');
+    const rows = await database.select(SELECT_MATCHING_TERMS, { companyId, pattern: toLikePattern(substring) });
+    if (rows.length > MAX_EXPANDED_TERMS) return { sql: `strpos(search_text, $${bindName}) > 0`, value: substring };
+    return { sql: `string_to_array(search_text, ' ') && $${bindName}::text[]`, value: rows.map(({ term }) => term) };
+  }
+
+  /**
+   * Returns `{ sql, bind }` for a WHERE clause. `filter.customer` is the id of any report of that customer, and
+   * `filter.maxEntryId` excludes reports indexed after a page was rendered.
+   */
+  async function buildWhereClause(companyId, filter) {
+    const predicates = ['company_id = $companyId'];
+    const bind = { ...filter, companyId };
+
+    for (const [name, predicate] of Object.entries(VALUE_PREDICATES)) {
+      if (filter[name]) predicates.push(predicate);
+    }
+    if (filter.only) predicates.push(SUBSET_PREDICATES[filter.only]);
+    if (filter.customer) {
+      predicates.push('id = ANY($customerReportIds)');
+      bind.customerReportIds = (await customers.findByReport(companyId, filter.customer))?.reportIds ?? [];
+    }
+    for (const [index, queryTerm] of searchWords(filter.q ?? '').entries()) {
+      const bindName = `term${index}`;
+      const { sql, value } = await buildTermPredicate(companyId, queryTerm, bindName);
+      predicates.push(sql);
+      bind[bindName] = value;
+    }
+    return { sql: predicates.join(' AND '), bind };
+  }
+
+  return { buildWhereClause };
+}

@@ -4,14 +4,17 @@ import { RequestLog } from './logging.js';
 import { answerError } from './plugins/apiErrors.js';
 import sweeping from './plugins/sweeping.js';
 import api from './routes/api/index.js';
+import office from './routes/office/index.js';
 import { createServices } from './services/index.js';
+import { createOfficeServices } from './services/office/index.js';
 
 /**
- * The whole server, not yet listening. Whoever opened `database` closes it.
+ * Builds the Fastify instance without listening. The caller owns `database` and closes it.
  * `lookupVat(nineDigits)` resolves to `{ name, address }`, or to null for an unknown number.
  */
 export async function buildApp({ config, database, lookupVat, logger = false }) {
-  const services = createServices({ config, database });
+  const coreServices = createServices({ config, database });
+  const services = { ...coreServices, ...createOfficeServices({ database, services: coreServices }) };
   await services.files.prepare();
 
   const app = Fastify({
@@ -27,5 +30,6 @@ export async function buildApp({ config, database, lookupVat, logger = false }) 
   await app.register(rateLimit, { global: false });
   await app.register(sweeping);
   await app.register(api, { lookupVat });
+  await app.register(office);
   return app;
 }

@@ -1,0 +1,43 @@
+import csrfProtection from '@fastify/csrf-protection';
+import formbody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
+import fastifyPlugin from 'fastify-plugin';
+import { ValidationError } from 'yup';
+import { MEGABYTE } from '../../limits.js';
+import { tooLarge } from '../../Refusal.js';
+
+// A body up to this size is read completely, so that a form with an oversized file keeps its other values.
+const MAX_FORM_BYTES = 30 * MEGABYTE;
+
+/** Parses form bodies and requires a CSRF token on every POST. */
+export default fastifyPlugin(async (app) => {
+  app.removeAllContentTypeParsers();
+  await app.register(formbody);
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    // An oversized file is truncated to one byte over the limit, and its field's validation rejects it.
+    throwFileSizeLimit: false,
+    limits: { files: 1, fields: 12, fieldSize: 16384, fileSize: app.config.limits.logoBytes + 1 },
+  });
+  await app.register(csrfProtection, { cookieOpts: { ...app.cookieOptions, signed: true }, logLevel: 'info' });
+
+  app.addHook('onRequest', async ({ headers }) => {
+    if (headers['content-length'] > MAX_FORM_BYTES) throw tooLarge('form', MAX_FORM_BYTES);
+  });
+
+  app.addHook('preValidation', (request, reply, done) => {
+    if (request.method === 'POST' && !request.is404) app.csrfProtection(request, reply, done);
+    else done();
+  });
+
+  /** Returns `submit()`. On a ValidationError, renders `view` with the submitted values and each field's error. */
+  app.decorateReply('handleForm', async function (view, viewData, submit) {
+    try {
+      return await submit();
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      const errors = Object.fromEntries(error.inner.map(({ path, message }) => [path, `validation.${message}`]));
+      return this.code(400).renderPage(view, { ...viewData, values: this.request.body, errors });
+    }
+  });
+});

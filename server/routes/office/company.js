@@ -1,0 +1,30 @@
+import { TIME_ZONES } from '../../services/companies.js';
+import { getUploadedFile } from './requestHelpers.js';
+import { COMPANY_FIELDS, NO_INPUT, objectSchema, STRING } from './schemas.js';
+
+const body = objectSchema({ ...COMPANY_FIELDS, removeLogo: STRING });
+
+export default async function companyRoutes(app) {
+  const { companies, erasurePlans } = app.services;
+  const loadViewData = async ({ id }) => ({ timeZones: TIME_ZONES, usage: await erasurePlans.getStorageUsage(id) });
+
+  app.get('/company', { schema: NO_INPUT }, async ({ company }, reply) =>
+    reply.renderPage('company/details', { ...(await loadViewData(company)), values: company }),
+  );
+
+  app.post('/company', { schema: { body } }, async (request, reply) =>
+    reply.handleForm('company/details', await loadViewData(request.company), async () => {
+      const logo = getUploadedFile(request.body.logo) ?? (request.body.removeLogo ? null : undefined);
+      await companies.update(request.company.id, { ...request.body, logo });
+      return reply.redirectTo('/office/company', { key: 'company.saved' });
+    }),
+  );
+
+  app.get('/company/key', { schema: NO_INPUT }, (request, reply) => reply.renderPage('company/replaceKey'));
+
+  app.post('/company/key', { schema: NO_INPUT }, async (request, reply) => {
+    const { company, officeKey } = await companies.replaceOfficeKey(request.company.id);
+    await request.startSession(company);
+    return reply.redirectToCredentials({ officeKey });
+  });
+}

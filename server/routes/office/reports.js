@@ -1,0 +1,54 @@
+import { formatDayAndClock } from '@fieldslip/rules';
+import { omitBlankValues } from '../../plugins/office/urls.js';
+import { timestampIn } from '../../services/zonedTimes.js';
+import { loadTechnicians, requireFound } from './requestHelpers.js';
+import { cursorProperties, ID_PARAM, LOCAL_URL, objectSchema, REPORT_FILTER } from './schemas.js';
+
+const LIST_SCHEMA = {
+  querystring: objectSchema({ ...REPORT_FILTER, ...cursorProperties('^[-+:.\\dTZ]{1,40}_\\d{1,18}$') }),
+};
+const FOLLOW_UP_SCHEMA = { ...ID_PARAM, querystring: objectSchema({ returnTo: { ...LOCAL_URL, default: '/office' } }) };
+
+export default async function reportRoutes(app) {
+  const { customers, reportDetails, reportIndex, reportSearch, tasks } = app.services;
+
+  app.get('/reports', { schema: LIST_SCHEMA }, async (request, reply) => {
+    const companyId = request.company.id;
+    const { after, before, ...filter } = omitBlankValues(request.query);
+    // Read before the list, so that the export and "mark all" include no report that this page did not count.
+    const maxEntryId = await reportIndex.getMaxEntryId(companyId);
+    const [technicianData, page, exactMatch, customer] = await Promise.all([
+      loadTechnicians(request),
+      reportSearch.getPage(companyId, filter, { after, before }),
+      filter.q && reportSearch.findByNumber(companyId, filter.q),
+      filter.customer && customers.findByReport(companyId, filter.customer),
+    ]);
+    const snapshotFilter = { ...filter, maxEntryId };
+    const errors = filter.from > filter.to ? { to: 'validation.dateRange' } : {};
+    return reply.renderPage('reports/list', {
+      ...technicianData,
+      filter,
+      snapshotFilter,
+      page,
+      exactMatch,
+      customer,
+      errors,
+    });
+  });
+
+  app.get('/reports/:id', { schema: ID_PARAM }, async ({ company, params }, reply) => {
+    const report = requireFound(await reportDetails.getReportWithRelated(company.id, params.id));
+    const followUps = await reportSearch.listNewest(company.id, { report: report.id, only: 'followUps' }, 1);
+    return reply.renderPage('reports/report', { report, document: report.document, needsTask: followUps.length > 0 });
+  });
+
+  app.post('/reports/:id/follow-up', { schema: FOLLOW_UP_SCHEMA }, async ({ company, params, query }, reply) => {
+    const report = requireFound(await reportDetails.getReport(company.id, params.id));
+    const task = await tasks.createFollowUp(company, report);
+    return reply.redirectTo(query.returnTo, {
+      key: 'tasks.followUpCreated',
+      values: { name: task.customerName, due: formatDayAndClock(timestampIn(task.dueAt, company.timeZone)) },
+      link: { key: 'tasks.edit', url: `/office/tasks/${task.id}` },
+    });
+  });
+}

@@ -1,0 +1,16 @@
+import { notFound } from '../../Refusal.js';
+
+/** Returns `record`, or throws a 404. Services return null for unknown ids and for other companies' ids. */
+export function requireFound(record) {
+  if (!record) throw notFound('Record not found.');
+  return record;
+}
+
+/** Returns undefined for the empty file that a browser submits when none is selected. */
+export const getUploadedFile = (field) => (Buffer.isBuffer(field) && field.length > 0 ? field : undefined);
+
+/** The company's technicians, including removed ones, and their names by id. */
+export async function loadTechnicians({ server, company }) {
+  const technicians = await server.services.technicians.list(company.id);
+  return { technicians, technicianNames: Object.fromEntries(technicians.map(({ id, fullName }) => [id, fullName])) };
+}

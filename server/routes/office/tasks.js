@@ -1,0 +1,78 @@
+import { formatClock } from '@fieldslip/rules';
+import { taskFields } from '../../forms/taskForm.js';
+import { getDefaultDueTime } from '../../services/office/tasks.js';
+import { timestampIn } from '../../services/zonedTimes.js';
+import { loadTechnicians, requireFound } from './requestHelpers.js';
+import { cursorProperties, ID_PARAM, NO_INPUT, objectSchema, optionalEnum, stringProperties, UUID } from './schemas.js';
+
+const LIST_URL = '/office/tasks';
+const NOT_OPEN_FLASH = { key: 'tasks.noLongerOpen', tone: 'warning' };
+const EDIT_CONFLICT_FLASH = { key: 'tasks.editConflict', tone: 'warning' };
+
+const body = objectSchema(stringProperties(...Object.keys(taskFields), 'technicianId', 'dueDay', 'dueTime'));
+const querystring = objectSchema({
+  status: { enum: ['open', 'done', 'cancelled'], default: 'open' },
+  technician: { anyOf: [optionalEnum(['anyone']), UUID] },
+  ...cursorProperties('^\\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'),
+});
+
+function toFormValues(task, timeZone) {
+  const localDueAt = timestampIn(task.dueAt, timeZone);
+  return { ...task, dueDay: localDueAt.slice(0, 10), dueTime: formatClock(localDueAt) };
+}
+
+export default async function taskRoutes(app) {
+  const { tasks } = app.services;
+  const loadTask = async ({ company, params }) => requireFound(await tasks.getTask(company.id, params.id));
+
+  app.get('/tasks', { schema: { querystring } }, async (request, reply) => {
+    const { after, before, ...filter } = request.query;
+    const page = await tasks.getPage(request.company.id, filter, { after, before });
+    return reply.renderPage('tasks/list', { ...(await loadTechnicians(request)), filter, page });
+  });
+
+  app.get('/tasks/new', { schema: NO_INPUT }, async (request, reply) => {
+    const { timeZone } = request.company;
+    const values = toFormValues({ dueAt: getDefaultDueTime(timeZone) }, timeZone);
+    return reply.renderPage('tasks/form', { ...(await loadTechnicians(request)), values });
+  });
+
+  app.post('/tasks/new', { schema: { body } }, async (request, reply) =>
+    reply.handleForm('tasks/form', await loadTechnicians(request), async () => {
+      const { customerName } = await tasks.createTask(request.company, request.body);
+      return reply.redirectTo(LIST_URL, { key: 'tasks.created', values: { name: customerName } });
+    }),
+  );
+
+  app.get('/tasks/:id', { schema: ID_PARAM }, async (request, reply) => {
+    const task = await loadTask(request);
+    const view = task.status === 'open' ? 'tasks/form' : 'tasks/closed';
+    const values = toFormValues(task, request.company.timeZone);
+    return reply.renderPage(view, { ...(await loadTechnicians(request)), task, values });
+  });
+
+  app.post('/tasks/:id', { schema: { ...ID_PARAM, body } }, async (request, reply) => {
+    const task = await loadTask(request);
+    const technicianData = await loadTechnicians(request);
+    return reply.handleForm('tasks/form', { ...technicianData, task }, async () => {
+      const isUpdated = await tasks.updateTask(request.company, task.id, request.body);
+      if (isUpdated) return reply.redirectTo(LIST_URL, { key: 'tasks.saved' });
+      // The task was closed concurrently. The form for a new task preserves the submitted values.
+      const viewData = { ...technicianData, values: request.body, flash: EDIT_CONFLICT_FLASH };
+      return reply.code(409).renderPage('tasks/form', viewData);
+    });
+  });
+
+  app.post('/tasks/:id/cancel', { schema: ID_PARAM }, async (request, reply) => {
+    const task = await loadTask(request);
+    if (!(await tasks.cancelTask(task))) return reply.redirectTo(LIST_URL, NOT_OPEN_FLASH);
+    const undoUrl = `${LIST_URL}/${task.id}/reopen`;
+    return reply.redirectTo(LIST_URL, { key: 'tasks.cancelled', values: { name: task.customerName }, undoUrl });
+  });
+
+  app.post('/tasks/:id/reopen', { schema: ID_PARAM }, async (request, reply) => {
+    const task = await loadTask(request);
+    if (!(await tasks.reopenTask(task))) return reply.redirectTo(`${LIST_URL}/${task.id}`);
+    return reply.redirectTo(LIST_URL, { key: 'tasks.reopened' });
+  });
+}

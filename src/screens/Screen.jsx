@@ -54,6 +54,7 @@ export default function Screen({
           <KeyboardAwareScrollView
             ref={scrollRef}
             bottomOffset={sizes.target}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.page}
             {...scrollProps}

@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
 
-/** The bar at the foot of a screen. Its buttons stack; `bottomInset` keeps them above the home indicator. */
+/** A screen's bottom bar. Children stack vertically; `bottomInset` keeps them above the home indicator. */
 export default function ActionBar({ bottomInset = 0, children }) {
   const { colors } = useTheme();
+  const { left, right } = useSafeAreaInsets();
   return (
     <View
       style={[
         styles.bar,
-        { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: bottomInset },
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        { paddingLeft: left, paddingRight: right, paddingBottom: bottomInset },
       ]}
     >
       <View style={[layout.column, styles.content]}>{children}</View>

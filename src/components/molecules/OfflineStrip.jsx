@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
 import Icon from '../atoms/Icon.jsx';
@@ -8,8 +9,10 @@ import Icon from '../atoms/Icon.jsx';
 export default function OfflineStrip() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { left, right } = useSafeAreaInsets();
+  const padding = { paddingLeft: left + spacing.lg, paddingRight: right + spacing.lg };
   return (
-    <View role="status" style={[layout.row, styles.strip, { backgroundColor: colors.warningContainer }]}>
+    <View role="status" style={[layout.row, styles.strip, padding, { backgroundColor: colors.warningContainer }]}>
       <Icon name="cloud-off-outline" size={16} color={colors.warning} />
       <Text variant="labelMedium" style={[layout.shrink, { color: colors.warning }]}>
         {t('common.offline')}
@@ -19,5 +22,5 @@ export default function OfflineStrip() {
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  strip: { justifyContent: 'center', paddingVertical: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,11 +13,11 @@ import CropArea from './CropArea.jsx';
 import ToastHost from './ToastHost.jsx';
 import TopBar from './TopBar.jsx';
 
-/** The app's own cropper: the one in iOS's picker cuts only squares, which ruins a wide logo. */
+/** An in-app cropper, because the iOS image picker crops only to a square. */
 export default function LogoCropper({ picture, busy, onCrop, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const [frame, setFrame] = useState(WHOLE_PICTURE);
   const title = t('companies.crop.title');
 
@@ -35,10 +35,12 @@ export default function LogoCropper({ picture, busy, onCrop, onClose }) {
           onClose={onClose}
           actions={[{ icon: 'restore', label: t('companies.crop.reset'), onPress: () => setFrame(WHOLE_PICTURE) }]}
         />
-        <CropArea picture={picture} label={t('companies.crop.picture')} frame={frame} onChange={setFrame} />
-        <Text variant="bodyLarge" style={[styles.hint, { color: colors.onStage }]}>
-          {t('companies.crop.hint')}
-        </Text>
+        <View style={[layout.fill, { paddingLeft: left, paddingRight: right }]}>
+          <CropArea picture={picture} label={t('companies.crop.picture')} frame={frame} onChange={setFrame} />
+          <Text variant="bodyLarge" style={[styles.hint, { color: colors.onStage }]}>
+            {t('companies.crop.hint')}
+          </Text>
+        </View>
         <ActionBar bottomInset={bottom}>
           <Button kind="main" icon="check" loading={busy} onPress={() => onCrop(cropOf(frame, picture))}>
             {t('companies.crop.use')}

@@ -2,25 +2,25 @@ import { formatDay, formatDayAndClock, formatDuration, formatQuantity } from '@f
 import i18n from '../../i18n.js';
 
 /** An unfinished draft has null where a time or quantity is still missing. */
-const unlessMissing = (value, format) => (value === null ? '' : format(value));
+const formatNullable = (value, format) => (value === null ? '' : format(value));
 
 /**
- * A report's content put into words, in the report's own language, with what is empty left out.
- * The customer's review and the PDF both lay this out, so the customer reads exactly what gets printed.
+ * Formats and translates a report's `content` in `content.language`, omitting empty values.
+ * The review screen and the PDF both render the result, so the customer reads exactly what is printed.
  */
-export default function reportOutline(content) {
+export default function buildReportOutline(content) {
   const { company, customer, previous, language } = content;
   const t = i18n.getFixedT(language);
-  const factsOf = (values) =>
+  const buildFacts = (values) =>
     Object.entries(values)
       .filter(([, value]) => value)
       .map(([key, value]) => ({ key, label: t(`pdf.${key}`), value }));
-  const tableOf = (key, columns, rows) => ({
-    key,
-    title: t(`pdf.${key}`),
-    columns: columns.map((column) => ({ key: column, label: t(`pdf.${column}`) })),
-    rows,
-  });
+
+  function buildTable(key, [firstColumnKey, ...otherColumnKeys], rows) {
+    const title = t(`pdf.${key}`);
+    const otherColumns = otherColumnKeys.map((columnKey) => ({ key: columnKey, label: t(`pdf.${columnKey}`) }));
+    return { key, title, columns: [{ key: firstColumnKey, label: title }, ...otherColumns], rows };
+  }
 
   return {
     company: {
@@ -31,12 +31,12 @@ export default function reportOutline(content) {
         [company.phone, company.email].filter(Boolean).join(' · '),
       ].filter(Boolean),
     },
-    day: unlessMissing(content.arrivalAt, formatDay),
+    day: formatNullable(content.arrivalAt, formatDay),
     origin: previous ? t(content.correction ? 'pdf.replaces' : 'pdf.continuationOf', { number: previous.number }) : '',
     customer: {
       title: t('pdf.customer'),
       headline: customer.name,
-      facts: factsOf({
+      facts: buildFacts({
         vatNumber: customer.vatNumber,
         address: customer.address,
         siteAddress: content.siteAddress,
@@ -46,25 +46,25 @@ export default function reportOutline(content) {
     },
     visit: {
       title: t('pdf.visit'),
-      headline: unlessMissing(content.workType, (type) => t(`common.workType.${type}`)),
-      facts: factsOf({
-        arrival: unlessMissing(content.arrivalAt, formatDayAndClock),
-        departure: unlessMissing(content.departureAt, formatDayAndClock),
-        total: content.totalMinutes < 0 ? '' : unlessMissing(content.totalMinutes, formatDuration),
+      headline: formatNullable(content.workType, (type) => t(`common.workType.${type}`)),
+      facts: buildFacts({
+        arrival: formatNullable(content.arrivalAt, formatDayAndClock),
+        departure: formatNullable(content.departureAt, formatDayAndClock),
+        total: content.totalMinutes < 0 ? '' : formatNullable(content.totalMinutes, formatDuration),
         technician: content.technician,
         colleagues: content.colleagues.join(', '),
       }),
     },
-    work: factsOf({ diagnosis: content.diagnosis, tasksDone: content.tasksDone }),
+    work: buildFacts({ diagnosis: content.diagnosis, tasksDone: content.tasksDone }),
     followUp: content.needsAnotherVisit ? t('pdf.needsAnotherVisit') : '',
     tables: [
-      tableOf('equipment', ['model', 'serial'], content.equipment),
-      tableOf(
+      buildTable('equipment', ['model', 'serial'], content.equipment),
+      buildTable(
         'parts',
         ['description', 'code', 'quantity'],
         content.parts.map((part) => ({
           ...part,
-          quantity: unlessMissing(part.quantity, (quantity) => formatQuantity(quantity, language)),
+          quantity: formatNullable(part.quantity, (quantity) => formatQuantity(quantity, language)),
         })),
       ),
     ].filter(({ rows }) => rows.length > 0),

@@ -7,7 +7,7 @@ import QuietText from '../../components/atoms/QuietText.jsx';
 import Notice from '../../components/molecules/Notice.jsx';
 import SectionCard from '../../components/molecules/SectionCard.jsx';
 import { spacing } from '../../core/theme.js';
-import reportOutline from '../../helpers/reportOutline.js';
+import buildReportOutline from '../../helpers/reportOutline.js';
 import useFileUri from '../../hooks/useFileUri.js';
 import layout from '../../styles/layout.js';
 import ReadableFacts from './ReadableFacts.jsx';
@@ -26,8 +26,8 @@ const ICONS = {
 function ReadableReport({ content, images }) {
   const { t } = useTranslation();
   const logoUri = useFileUri(images.logo);
-  const outline = reportOutline(content);
-  const pathOf = (photo) => images.photos.find(({ id }) => id === photo.id).printPath;
+  const outline = buildReportOutline(content);
+  const getPrintPath = (photo) => images.photos.find(({ id }) => id === photo.id).printPath;
 
   return (
     <>
@@ -35,8 +35,8 @@ function ReadableReport({ content, images }) {
         <CompanyLogo uri={logoUri} name={outline.company.name} size={56} />
         <View style={layout.fill}>
           <Text variant="titleMedium">{outline.company.name}</Text>
-          {outline.company.lines.map((line, at) => (
-            <QuietText key={at}>{line}</QuietText>
+          {outline.company.lines.map((line, index) => (
+            <QuietText key={index}>{line}</QuietText>
           ))}
         </View>
       </SectionCard>
@@ -60,7 +60,7 @@ function ReadableReport({ content, images }) {
       {outline.photos.length > 0 && (
         <SectionCard title={t('pdf.photos')} icon="camera-outline">
           {outline.photos.map((photo) => (
-            <ReadablePhoto key={photo.id} label={photo.label} caption={photo.caption} path={pathOf(photo)} />
+            <ReadablePhoto key={photo.id} label={photo.label} caption={photo.caption} path={getPrintPath(photo)} />
           ))}
         </SectionCard>
       )}
@@ -68,7 +68,7 @@ function ReadableReport({ content, images }) {
   );
 }
 
-// Typing a remark must not redraw hundreds of rows.
+// Typing in the remarks field must not re-render hundreds of rows.
 export default memo(ReadableReport);
 
 const styles = StyleSheet.create({

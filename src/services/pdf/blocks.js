@@ -1,79 +1,85 @@
 import { formatDayAndClock } from '@fieldslip/rules';
 import { markup, trusted } from './markup.js';
 
-const LONGEST_LARGE_NUMBER = 11;
+// Longer report numbers use a smaller font.
+const MAX_LARGE_NUMBER_LENGTH = 11;
 
-const picture = (type, base64, { alt = '', className = '' } = {}) =>
-  markup`<img class="${className}" alt="${alt}" src="data:image/${type};base64,${trusted(base64)}">`;
+const renderImage = (format, base64, { alt = '', className = '' } = {}) =>
+  markup`<img class="${className}" alt="${alt}" src="data:image/${format};base64,${trusted(base64)}">`;
 
-export const letterhead = ({ company, day, logo, title, number = '' }) => markup`
+export const renderLetterhead = ({ company, day, logo, title, number = '' }) => markup`
 <header>
-  ${logo && picture('png', logo, { className: 'logo' })}
+  ${logo && renderImage('png', logo, { className: 'logo' })}
   <div class="company">
-    <p class="name typed">${company.name}</p>
-    ${company.lines.map((line) => markup`<p class="typed">${line}</p>`)}
+    <p class="name user-text">${company.name}</p>
+    ${company.lines.map((line) => markup`<p class="user-text">${line}</p>`)}
   </div>
   <div class="identity">
     <h1>${title}</h1>
-    <p class="number typed ${number.length > LONGEST_LARGE_NUMBER && 'long'}">${number}</p>
+    <p class="number user-text ${number.length > MAX_LARGE_NUMBER_LENGTH && 'long'}">${number}</p>
     <strong>${day}</strong>
   </div>
 </header>
 <div class="rule"></div>`;
 
-export const note = (text) => text && markup`<p class="note typed whole">${text}</p>`;
+export const renderNote = (text) => text && markup`<p class="note user-text no-break">${text}</p>`;
 
-export const panel = ({ title, headline, facts }) => markup`
+export const renderPanel = ({ title, headline, facts }) => markup`
 <div class="panel">
   <h2>${title}</h2>
-  <p class="headline typed">${headline}</p>
+  <p class="headline user-text">${headline}</p>
   <dl>${facts.map(({ key, label, value }) => markup`<dt>${label}</dt><dd class="${key}">${value}</dd>`)}</dl>
 </div>`;
 
-export const passage = ({ label, value }) =>
-  value && markup`<section><h2>${label}</h2><p class="typed">${value}</p></section>`;
+export const renderTextSection = ({ label, value }) =>
+  value && markup`<section><h2>${label}</h2><p class="user-text">${value}</p></section>`;
 
-export function table({ title, columns, rows }) {
-  const heading = ({ key, label }) => markup`<th class="${key}">${label}</th>`;
-  const line = (row) => markup`<tr>${columns.map(({ key }) => markup`<td class="${key}">${row[key]}</td>`)}</tr>`;
+/** The first column's label is the table's title, so the title repeats with the header row after a page break. */
+export function renderTable({ columns, rows }) {
+  const renderHeaderCell = ({ key, label }) => markup`<th class="${key}">${label}</th>`;
+  const renderRow = (row) => markup`<tr>${columns.map(({ key }) => markup`<td class="${key}">${row[key]}</td>`)}</tr>`;
   return markup`
 <section>
-  <h2>${title}</h2>
-  <table><thead><tr>${columns.map(heading)}</tr></thead><tbody>${rows.map(line)}</tbody></table>
+  <table><thead><tr>${columns.map(renderHeaderCell)}</tr></thead><tbody>${rows.map(renderRow)}</tbody></table>
 </section>`;
 }
 
-const figure = ({ label, caption, jpeg }) => markup`
+const renderPhoto = ({ label, caption, jpeg }) => markup`
 <figure>
-  ${picture('jpeg', jpeg, { alt: label })}
-  <figcaption><span>${label}</span> <span class="typed">${caption}</span></figcaption>
+  ${renderImage('jpeg', jpeg, { alt: label })}
+  <figcaption><span>${label}</span> <span class="user-text">${caption}</span></figcaption>
 </figure>`;
 
-export function gallery({ title, photos }) {
-  const [first, ...others] = Array.from(
-    { length: Math.ceil(photos.length / 2) },
-    (_, row) => markup`<div class="pair whole">${photos.slice(row * 2, row * 2 + 2).map(figure)}</div>`,
-  );
-  // WebKit ignores `break-after`, so the title shares a block with the first pair.
-  return first && markup`<section><div class="whole"><h2>${title}</h2>${first}</div>${others}</section>`;
+/** The heading repeats `reportName`, because WebKit prints no running footer to identify these pages. */
+export function renderPhotos({ title, reportName, photos }) {
+  if (photos.length === 0) return null;
+  const [firstRow, ...otherRows] = Array.from({ length: Math.ceil(photos.length / 2) }, (_, rowIndex) => {
+    const rowPhotos = photos.slice(rowIndex * 2, rowIndex * 2 + 2);
+    return markup`<div class="photo-row no-break">${rowPhotos.map(renderPhoto)}</div>`;
+  });
+  // WebKit ignores `break-after`, so the heading and the first row share a block.
+  return markup`
+<section class="photos">
+  <div class="no-break"><h2>${title} <small>${reportName}</small></h2>${firstRow}</div>
+  ${otherRows}
+</section>`;
 }
 
-const signer = ({ label, png, signerName, signedAt }) => markup`
+const renderSignature = ({ label, png, signerName, signedAt }) => markup`
 <div class="signer">
-  <h3>${label}</h3>
-  <div class="ink">${picture('png', png, { alt: label })}</div>
-  <p class="name typed">${signerName}</p>
-  <time>${formatDayAndClock(signedAt)}</time>
+  <div class="signature">${renderImage('png', png, { alt: label })}</div>
+  <p class="name user-text">${signerName}</p>
+  <p class="signing-details">${label} · <time>${formatDayAndClock(signedAt)}</time></p>
 </div>`;
 
-export const signatureBlock = ({ title, acceptance, signers }) => markup`
-<section class="signatures whole">
-  <h2 class="typed">${title}</h2>
-  ${acceptance.map((line) => markup`<p class="acceptance">${line}</p>`)}
-  <div class="signers">${signers.map(signer)}</div>
+export const renderSignatureBlock = ({ title, acceptanceLines, signatures }) => markup`
+<section class="signatures no-break">
+  <h2 class="user-text">${title}</h2>
+  ${acceptanceLines.map((line) => markup`<p class="acceptance">${line}</p>`)}
+  <div class="signers">${signatures.map(renderSignature)}</div>
 </section>`;
 
-export const unsignedNotice = ({ mark, explanation }) =>
-  markup`<p class="unsigned whole"><strong>${mark}</strong>${explanation}</p>`;
+export const renderDraftNotice = ({ title, explanation }) =>
+  markup`<p class="unsigned no-break"><strong>${title}</strong>${explanation}</p>`;
 
-export const watermark = (text) => markup`<div class="watermark" aria-hidden="true">${text}</div>`;
+export const renderWatermark = (text) => markup`<div class="watermark" aria-hidden="true">${text}</div>`;

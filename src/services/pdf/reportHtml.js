@@ -1,59 +1,64 @@
 import { SIGNER_ROLES } from '@fieldslip/rules';
 import i18n from '../../../i18n.js';
-import reportOutline from '../../helpers/reportOutline.js';
+import buildReportOutline from '../../helpers/reportOutline.js';
 import {
-  gallery,
-  letterhead,
-  note,
-  panel,
-  passage,
-  signatureBlock,
-  table,
-  unsignedNotice,
-  watermark,
+  renderDraftNotice,
+  renderLetterhead,
+  renderNote,
+  renderPanel,
+  renderPhotos,
+  renderSignatureBlock,
+  renderTable,
+  renderTextSection,
+  renderWatermark,
 } from './blocks.js';
 import { markup } from './markup.js';
-import stylesheet from './stylesheet.js';
+import renderStylesheet from './stylesheet.js';
 
 /**
- * The page that gets printed. A report's content without signatures comes out marked as an unsigned draft.
- * `pictures` holds base64, since iOS prints no local files: `{ logo, photos: { [id] }, signatures: { [role] } }`.
+ * Returns the HTML to print. A `report` without `signatures` is marked as an unsigned draft.
+ * `images` holds base64, because iOS cannot print local files: `{ logo, photos: { [id] }, signatures: { [role] } }`.
  */
-export default function reportHtml(report, pictures, { pageMargin }) {
+export default function renderReportHtml(report, images, { pageMargin }) {
   const t = i18n.getFixedT(report.language, null, 'pdf');
-  const outline = reportOutline(report);
+  const outline = buildReportOutline(report);
   const isDraft = !report.signatures;
-  const name = isDraft ? t('draft.mark') : `${t('title')} ${report.number}`;
-  const unsigned = isDraft && unsignedNotice({ mark: name, explanation: t('draft.explanation') });
-  const signerOf = (role) => ({
-    ...report.signatures.find((signature) => signature.role === role),
-    label: t(`signature.${role}`),
-    png: pictures.signatures[role],
-  });
-  // Photos follow the signatures, so that an ordinary report is signed on the page that describes the work.
-  const photos = outline.photos.map((photo) => ({ ...photo, jpeg: pictures.photos[photo.id] }));
-  const acceptance = [t('acceptance'), photos.length > 0 && t('photosFollow', { count: photos.length })];
+  const reportName = isDraft ? t('draft.mark') : `${t('title')} ${report.number}`;
+  const draftNotice = isDraft && renderDraftNotice({ title: reportName, explanation: t('draft.explanation') });
+  const photos = outline.photos.map((photo) => ({ ...photo, jpeg: images.photos[photo.id] }));
 
+  function renderSignatures() {
+    const acceptanceLines = [t('acceptance')];
+    if (photos.length > 0) acceptanceLines.push(t('photosFollow', { count: photos.length }));
+    const signatures = SIGNER_ROLES.map((role) => ({
+      ...report.signatures.find((signature) => signature.role === role),
+      label: t(`signature.${role}`),
+      png: images.signatures[role],
+    }));
+    return renderSignatureBlock({ title: reportName, acceptanceLines, signatures });
+  }
+
+  // Photos come last, so that a typical report is signed on the page that describes the work.
   return markup`<!DOCTYPE html>
 <html lang="${report.language}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=794">
-  <title>${name}</title>
-  <style>${stylesheet({ pageMargin, footer: name })}</style>
+  <title>${reportName}</title>
+  <style>${renderStylesheet({ pageMargin, footer: reportName })}</style>
 </head>
 <body>
-  ${isDraft && watermark(name)}
-  ${letterhead({ ...outline, logo: pictures.logo, title: t('title'), number: report.number })}
-  ${unsigned}
-  ${note(outline.origin)}
-  <div class="panels">${panel(outline.customer)}${panel(outline.visit)}</div>
-  ${outline.work.map(passage)}
-  ${note(outline.followUp)}
-  ${outline.tables.map(table)}
-  ${passage({ label: t('remarks'), value: report.customerRemarks })}
-  ${unsigned || signatureBlock({ title: name, acceptance, signers: SIGNER_ROLES.map(signerOf) })}
-  ${gallery({ title: t('photos'), photos })}
+  ${isDraft && renderWatermark(reportName)}
+  ${renderLetterhead({ ...outline, logo: images.logo, title: t('title'), number: report.number })}
+  ${draftNotice}
+  ${renderNote(outline.origin)}
+  <div class="panels">${renderPanel(outline.customer)}${renderPanel(outline.visit)}</div>
+  ${outline.work.map(renderTextSection)}
+  ${renderNote(outline.followUp)}
+  ${outline.tables.map(renderTable)}
+  ${renderTextSection({ label: t('remarks'), value: report.customerRemarks })}
+  ${isDraft ? draftNotice : renderSignatures()}
+  ${renderPhotos({ title: t('photos'), reportName, photos })}
 </body>
 </html>`.source;
 }

@@ -4,7 +4,7 @@ import { LIMITS } from '@fieldslip/rules';
 import { createPdfPrinter } from '../../../dev/host/pdfPrinter.js';
 import { samplePicturesFor } from '../../../dev/samples/reportPictures.js';
 import { CSS_PAGE_MARGIN, MARGIN_POINTS } from '../../../src/services/device/paper.js';
-import reportHtml from '../../../src/services/pdf/reportHtml.js';
+import renderReportHtml from '../../../src/services/pdf/reportHtml.js';
 import { readPdf } from '../../support/pdf.js';
 import { correctionOf, photoEntry, reportDocument } from '../../support/reportDocument.js';
 
@@ -12,20 +12,22 @@ const printer = createPdfPrinter();
 after(() => printer.close());
 
 const print = async (report) =>
-  readPdf(await printer.print(reportHtml(report, await samplePicturesFor(report), { pageMargin: CSS_PAGE_MARGIN })));
+  readPdf(
+    await printer.print(renderReportHtml(report, await samplePicturesFor(report), { pageMargin: CSS_PAGE_MARGIN })),
+  );
 
-const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
-const countOf = (text, piece) => text.split(piece).length - 1;
-const numberedWords = (stem, count) => many(count, (index) => `${stem}${index};`);
+const createArray = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
+const countOccurrences = (text, substring) => text.split(substring).length - 1;
+const createNumberedWords = (stem, count) => createArray(count, (index) => `${stem}${index};`);
 
-function assertHolds({ text }, pieces) {
+function assertContains({ text }, substrings) {
   assert.deepEqual(
-    pieces.filter((piece) => !text.includes(piece)),
+    substrings.filter((substring) => !text.includes(substring)),
     [],
   );
 }
 
-function assertWellLaidOut({ pages }) {
+function assertPageLayout({ pages }) {
   const edge = MARGIN_POINTS - 2;
   for (const [index, { width, height, runs, images }] of pages.entries()) {
     const aboveFooter = [...runs.filter(({ box }) => box.top > edge), ...images];
@@ -37,12 +39,12 @@ function assertWellLaidOut({ pages }) {
   }
 }
 
-function assertSignedInOneBlock({ pages }, { number, signatures }) {
+function assertSignedInOneBlock({ pages }, { number, signatures: [customer, technician] }) {
   const page = pages.find(({ text }) => text.includes('Υπογραφή πελάτη'));
-  assertHolds(page, [
+  assertContains(page, [
     `${number}\nΔιάβασα`,
-    'Υπογραφή τεχνικού',
-    ...signatures.map(({ signerName }) => `${signerName}\n03/02/2027 10:45`),
+    `${customer.signerName}\nΥπογραφή πελάτη · 03/02/2027 10:45`,
+    `${technician.signerName}\nΥπογραφή τεχνικού · 03/02/2027 10:45`,
   ]);
   assert.equal(page.images.filter(({ width, height }) => width / height > 2.5).length, 2);
 }
@@ -61,45 +63,58 @@ test('a minimal report is one A4 page without its empty sections', async () => {
     pdf.pages.map(({ width, height }) => [width, height].map((points) => Math.round((points / 72) * 25.4))),
     [[210, 297]],
   );
-  assertHolds(pdf, [
+  assertContains(pdf, [
     'Service report A1-1',
     'Breakdown',
     'Tasks done',
-    "Customer's signature",
-    "Technician's signature",
+    'Customer’s signature',
+    'Technician’s signature',
   ]);
   assert.doesNotMatch(
     pdf.text,
     /Diagnosis|Equipment|Spare parts|[Pp]hoto|remarks|Address|Work site|Colleagues|null|false|undefined/,
   );
-  assertWellLaidOut(pdf);
+  assertPageLayout(pdf);
 });
 
 test('an ordinary report is signed on its first page, and its photos follow', async () => {
   const report = reportDocument({
     siteAddress: 'Υπόγειο λεβητοστάσιο',
     colleagues: ['Βοηθός Ένα', 'Βοηθός Δύο'],
-    parts: many(4, (index) => ({ description: `Φλάντζα ${index}`, code: null, quantity: 1.5 })),
+    parts: createArray(4, (index) => ({ description: `Φλάντζα ${index}`, code: null, quantity: 1.5 })),
     photos: [photoEntry('Πριν'), photoEntry('Μετά')],
     needsAnotherVisit: true,
     customerRemarks: 'Να ελεγχθεί και ο κυκλοφορητής.',
   });
   const pdf = await print(report);
 
-  assertHolds(pdf.pages[0], [
+  assertContains(pdf.pages[0], [
     ...Object.values(report.company),
     ...[report.customer.name, report.customer.vatNumber, report.customer.address, report.siteAddress],
     ...['Βλάβη', '03/02/2027 09:15', '1:30', 'Βοηθός Ένα, Βοηθός Δύο', report.diagnosis, report.tasksDone],
     ...['LB24-000731', 'Φλάντζα 3 1,5', 'Απαιτείται νέα επίσκεψη', report.customerRemarks, 'Οι 2 φωτογραφίες'],
   ]);
   assertSignedInOneBlock({ pages: [pdf.pages[0]] }, report);
-  assertHolds(pdf.pages[1], ['Φωτογραφία 1 Πριν', 'Φωτογραφία 2 Μετά', report.number, '2 / 2']);
-  assertWellLaidOut(pdf);
+  assertContains(pdf.pages[1], ['Φωτογραφία 1 Πριν', 'Φωτογραφία 2 Μετά', report.number, '2 / 2']);
+  assertPageLayout(pdf);
+});
+
+test('a report with every optional section and no photos fits one page', async () => {
+  const original = reportDocument({
+    customer: { phone: '210 000 0002', email: 'accounts@example.com' },
+    siteAddress: 'Υπόγειο λεβητοστάσιο',
+    diagnosis: createNumberedWords('αιτία', 2).join('\n'),
+    colleagues: ['Βοηθός Ένα'],
+    parts: createArray(4, (index) => ({ description: `Φλάντζα ${index}`, code: null, quantity: 1 })),
+    needsAnotherVisit: true,
+    customerRemarks: 'Να ελεγχθεί και ο κυκλοφορητής.',
+  });
+  assert.equal((await print(correctionOf(original))).pages.length, 1);
 });
 
 test('60 parts, very long texts and ten mixed photos print whole, at 200 dpi or more', async () => {
-  const [diagnosis, tasksDone] = [numberedWords('αιτία', 1800), numberedWords('βήμα', 1800)];
-  const [parts, captions] = [numberedWords('ανταλλακτικό', 60), numberedWords('λεζάντα', 10)];
+  const [diagnosis, tasksDone] = [createNumberedWords('αιτία', 1800), createNumberedWords('βήμα', 1800)];
+  const [parts, captions] = [createNumberedWords('ανταλλακτικό', 60), createNumberedWords('λεζάντα', 10)];
   const report = reportDocument({
     diagnosis: diagnosis.join(' '),
     tasksDone: tasksDone.join(' '),
@@ -108,15 +123,15 @@ test('60 parts, very long texts and ten mixed photos print whole, at 200 dpi or 
   });
   const pdf = await print(report);
 
-  assertHolds(pdf, [...diagnosis, ...tasksDone, ...parts, ...captions]);
-  assert.equal(countOf(pdf.text, '999999998,123456'), 60);
+  assertContains(pdf, [...diagnosis, ...tasksDone, ...parts, ...captions]);
+  assert.equal(countOccurrences(pdf.text, '999999998,123456'), 60);
   assert.equal(pdf.images.length, 13);
   assert.ok(
     pdf.images.every(({ dpi }) => dpi >= 200),
     `${pdf.images.map(({ dpi }) => dpi)}`,
   );
   assertSignedInOneBlock(pdf, report);
-  assertWellLaidOut(pdf);
+  assertPageLayout(pdf);
 });
 
 test('the longest unbroken text in every field wraps inside the margins', async () => {
@@ -137,17 +152,17 @@ test('the longest unbroken text in every field wraps inside the margins', async 
   });
   const pdf = await print(report);
 
-  assert.equal(countOf(pdf.text, 'Q'), countOf(JSON.stringify(report), 'Q'));
-  assertWellLaidOut(pdf);
+  assert.equal(countOccurrences(pdf.text, 'Q'), countOccurrences(JSON.stringify(report), 'Q'));
+  assertPageLayout(pdf);
 });
 
 test('the signature block stays whole wherever the page ends', async () => {
   const pageCounts = new Set();
-  for (const lines of [10, 14, 17, 20, 23]) {
-    const report = reportDocument({ tasksDone: numberedWords('γραμμή', lines).join('\n') });
+  for (const lineCount of [14, 18, 21, 24, 27]) {
+    const report = reportDocument({ tasksDone: createNumberedWords('γραμμή', lineCount).join('\n') });
     const pdf = await print(report);
     assertSignedInOneBlock(pdf, report);
-    assertWellLaidOut(pdf);
+    assertPageLayout(pdf);
     pageCounts.add(pdf.pages.length);
   }
   assert.deepEqual([...pageCounts], [1, 2]);
@@ -160,30 +175,30 @@ test('typed text prints as typed, in the running footer too', async () => {
     reportDocument({ prefix: '"</style>\\', diagnosis: typed, customerRemarks: typed, previous }),
   );
 
-  assert.equal(countOf(pdf.text, typed), 2);
-  assert.equal(countOf(pdf.text, '"</style>\\1'), 3);
-  assertHolds(pdf, [`Συνέχεια του ${previous.number}`]);
+  assert.equal(countOccurrences(pdf.text, typed), 2);
+  assert.equal(countOccurrences(pdf.text, '"</style>\\1'), 3);
+  assertContains(pdf, [`Συνέχεια του ${previous.number}`]);
 });
 
 test('times print at their own offsets', async () => {
   const times = { arrivalAt: '2027-10-31T02:30:00+03:00', departureAt: '2027-10-31T04:30:00+02:00' };
-  assertHolds(await print(reportDocument(times)), ['31/10/2027 02:30', '31/10/2027 04:30', '3:00']);
+  assertContains(await print(reportDocument(times)), ['31/10/2027 02:30', '31/10/2027 04:30', '3:00']);
 });
 
 test('a correction says which report it replaces', async () => {
   const pdf = await print(correctionOf(reportDocument({ language: 'en' })));
-  assertHolds(pdf, ['Service report A1-2', 'This report corrects and replaces A1-1']);
+  assertContains(pdf, ['Service report A1-2', 'This report corrects and replaces A1-1']);
 });
 
 test('every page of an unsigned draft says so', async () => {
   const { number, prefix, sequence, signatures, signedAt, ...content } = reportDocument({
     language: 'en',
-    tasksDone: numberedWords('line', 80).join('\n'),
+    tasksDone: createNumberedWords('line', 80).join('\n'),
   });
   const pdf = await print(content);
 
   assert.ok(pdf.pages.length > 1);
-  pdf.pages.forEach((page) => assertHolds(page, ['UNSIGNED DRAFT']));
-  assert.doesNotMatch(pdf.text, /A1-1|'s signature/);
+  pdf.pages.forEach((page) => assertContains(page, ['UNSIGNED DRAFT']));
+  assert.doesNotMatch(pdf.text, /A1-1|’s signature/);
   assert.equal(pdf.images.length, 1);
 });

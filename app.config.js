@@ -61,6 +61,8 @@ export default {
 
   plugins: [
     './plugins/withoutPush.cjs',
+    './plugins/withoutTelemetry.cjs',
+    './plugins/withTransferRules.cjs',
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],
     ['expo-splash-screen', { image: './src/assets/adaptive-icon.png', imageWidth: 240, backgroundColor: NAVY }],
     ['expo-localization', { supportedLocales: ['en', 'el'] }],

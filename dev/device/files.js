@@ -1,6 +1,8 @@
 import { clear, createStore, delMany, get, keys, set } from 'idb-keyval';
 
 const TYPES = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf', zip: 'application/zip' };
+// The limit of Android's file systems.
+const MAX_FILE_NAME_BYTES = 255;
 
 const store = createStore('fieldslip-files', 'files');
 const uris = new Map();
@@ -8,8 +10,11 @@ const uris = new Map();
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 const blobOfUri = async (uri) => (await fetch(uri)).blob();
 
-function checked(path) {
-  if (/^\/|^\w+:|(^|\/)\.\.(\/|$)/.test(path)) throw new Error(`${path} is not a path inside the store`);
+function validatePath(path) {
+  if (/^\/|^\w+:|(^|\/)\.\.(\/|$)/.test(path)) throw new Error(`Path "${path}" is outside the file store`);
+  if (path.split('/').some((segment) => new Blob([segment]).size > MAX_FILE_NAME_BYTES)) {
+    throw new Error(`ENAMETOOLONG: a segment of "${path}" exceeds ${MAX_FILE_NAME_BYTES} bytes`);
+  }
   return path;
 }
 
@@ -19,13 +24,13 @@ function blobOfBytes(bytes) {
 }
 
 async function load(path) {
-  const blob = await get(checked(path), store);
+  const blob = await get(validatePath(path), store);
   if (!blob) throw new Error(`${path} does not exist`);
   return blob;
 }
 
 async function save(path, parts) {
-  await set(checked(path), new Blob(parts, { type: TYPES[path.split('.').at(-1)] }), store);
+  await set(validatePath(path), new Blob(parts, { type: TYPES[path.split('.').at(-1)] }), store);
   uris.delete(path);
 }
 
@@ -35,7 +40,7 @@ async function forget(paths) {
 }
 
 async function list(folder) {
-  const start = checked(folder).replace(/([^/])$/, '$1/');
+  const start = validatePath(folder).replace(/([^/])$/, '$1/');
   return (await keys(store)).filter((path) => path.startsWith(start));
 }
 
@@ -44,7 +49,7 @@ export default {
   write: async (path, bytes) => save(path, [blobOfBytes(bytes)]),
   read: async (path) => bytesOf(await load(path)),
   readBase64: async (path) => (await bytesOf(await load(path))).toBase64(),
-  exists: async (path) => Boolean(await get(checked(path), store)),
+  exists: async (path) => Boolean(await get(validatePath(path), store)),
   size: async (path) => (await load(path)).size,
   copy: async (from, to) => save(to, [await load(from)]),
   list,
@@ -65,7 +70,7 @@ export default {
   },
 
   async uriOf(path) {
-    const blob = await get(checked(path), store);
+    const blob = await get(validatePath(path), store);
     // On a phone a missing file has an address too, at which nothing loads.
     if (!blob) return 'data:,';
     if (!uris.has(path)) uris.set(path, URL.createObjectURL(blob));
@@ -74,19 +79,32 @@ export default {
 
   async openWriter(path) {
     const parts = [];
+    let isClosed = false;
     await save(path, parts);
     return {
-      write: async (bytes) => void parts.push(blobOfBytes(bytes)),
-      close: () => save(path, parts),
+      async write(bytes) {
+        if (isClosed) throw new Error(`The file handle of "${path}" is closed`);
+        parts.push(blobOfBytes(bytes));
+      },
+      async close() {
+        isClosed = true;
+        await save(path, parts);
+      },
     };
   },
 
   async openReader(uri) {
     const blob = await blobOfUri(uri);
+    let isClosed = false;
     return {
       size: blob.size,
-      read: (offset, length) => bytesOf(blob.slice(offset, offset + length)),
-      close: async () => {},
+      async read(offset, length) {
+        if (isClosed) throw new Error(`The file handle of "${uri}" is closed`);
+        return bytesOf(blob.slice(offset, offset + length));
+      },
+      async close() {
+        isClosed = true;
+      },
     };
   },
 

@@ -22,6 +22,7 @@ const permission = createPermission(
 );
 
 let activeSession = null;
+let isStopRequested = false;
 
 function startSession({ language, onPartial, onFinal, onEnd }) {
   let stopTimer = null;
@@ -81,14 +82,20 @@ export default {
   },
 
   async start(options) {
+    isStopRequested = false;
     if ((await permission.requestAccess()) !== 'granted') {
       options.onEnd('denied');
       return;
     }
     // Recognizer events carry no session id, so the previous session must end first.
     while (activeSession) await activeSession.stopSession();
-    activeSession = startSession(options);
+    // `stop()` can be called during the awaits above, and the microphone must then stay off.
+    if (isStopRequested) options.onEnd();
+    else activeSession = startSession(options);
   },
 
-  stop: async () => activeSession?.stopSession(),
+  async stop() {
+    isStopRequested = true;
+    await activeSession?.stopSession();
+  },
 };

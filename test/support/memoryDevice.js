@@ -4,12 +4,20 @@ import { createMemoryFiles } from './memoryFiles.js';
 import { createMemoryImages } from './memoryImages.js';
 import { createNodeSqlite } from './nodeSqlite.js';
 
+// Android's limit for one AsyncStorage value, and iOS's for pending notifications.
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_PENDING_REMINDERS = 64;
+
 function createKeyValue() {
   const stored = new Map();
   return {
     stored,
     getItem: async (key) => stored.get(key) ?? null,
-    setItem: async (key, value) => void stored.set(key, value),
+    async setItem(key, value) {
+      if (typeof value !== 'string') throw new TypeError(`The value of ${key} is not a string: ${value}`);
+      if (Buffer.byteLength(value) > MAX_VALUE_BYTES) throw new Error(`${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+      stored.set(key, value);
+    },
     removeItem: async (key) => void stored.delete(key),
     clear: async () => stored.clear(),
   };
@@ -28,6 +36,23 @@ function createNetwork() {
   };
 }
 
+function createSharing(files) {
+  const shared = [];
+  let isSharing = false;
+  return {
+    shared,
+    async share(path, options) {
+      if (isSharing) throw new Error(`Cannot share ${path} while another share is pending`);
+      isSharing = true;
+      try {
+        shared.push({ path, bytes: await files.read(path), ...options });
+      } finally {
+        isSharing = false;
+      }
+    },
+  };
+}
+
 function createReminders() {
   const taps = createListeners();
   const scheduled = new Map();
@@ -40,6 +65,9 @@ function createReminders() {
     permission: async () => reminders.answer,
     requestPermission: async () => reminders.answer,
     async schedule(reminder) {
+      if (reminder.at && !scheduled.has(reminder.id) && scheduled.size >= MAX_PENDING_REMINDERS) {
+        throw new Error(`More than ${MAX_PENDING_REMINDERS} reminders are pending`);
+      }
       if (reminder.at) scheduled.set(reminder.id, reminder);
       else reminders.shownAtOnce.push(reminder);
     },
@@ -57,7 +85,6 @@ function createReminders() {
 export function createMemoryDevice({ folder } = {}) {
   const files = createMemoryFiles();
   const appStates = createListeners();
-  const shared = [];
   const device = {
     platform: 'android',
     appVersion: '1.0.0',
@@ -72,10 +99,7 @@ export function createMemoryDevice({ folder } = {}) {
       cssPageMargin: '0',
       toPdf: async (html) => files.addTemporary(Buffer.from(`%PDF-1.4\n${html}\n%%EOF\n`)),
     },
-    sharing: {
-      shared,
-      share: async (path, options) => void shared.push({ path, bytes: await files.read(path), ...options }),
-    },
+    sharing: createSharing(files),
     network: createNetwork(),
     appState: { subscribe: appStates.subscribe, set: appStates.notify },
     reminders: createReminders(),

@@ -2,8 +2,14 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import sqlite3 from 'node-sqlite3-wasm';
 
-/** A real SQLite behind expo-sqlite's calls, in memory unless a folder is given. It holds one database. */
-export function createNodeSqlite(folder) {
+function validateParams(params) {
+  const truncated = params.find((value) => typeof value === 'string' && value.includes('\0'));
+  if (truncated) throw new Error(`iOS would truncate the parameter ${JSON.stringify(truncated)} at U+0000`);
+  return params;
+}
+
+/** A real SQLite behind expo-sqlite's interface. It holds one database, in memory unless `directory` is given. */
+export function createNodeSqlite(directory) {
   let database = null;
 
   function close() {
@@ -15,24 +21,34 @@ export function createNodeSqlite(folder) {
     close,
 
     async open(name) {
-      // Opening again without closing is what follows a crash, and undoes the unfinished transaction.
+      // A second open without a close simulates a crash, which rolls back the open transaction.
       if (database?.inTransaction) database.exec('ROLLBACK');
-      database ??= new sqlite3.Database(folder ? join(folder, name) : ':memory:');
+      database ??= new sqlite3.Database(directory ? join(directory, name) : ':memory:');
       // This build has no shared memory, which a write-ahead log otherwise needs.
       database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      let isClosed = false;
+
+      function getDatabase() {
+        if (isClosed) throw new Error(`The connection to ${name} is closed`);
+        return database;
+      }
+
       return {
-        execAsync: async (sql) => database.exec(sql),
-        runAsync: async (sql, params) => database.run(sql, params),
-        getAllAsync: async (sql, params) => database.all(sql, params),
-        getFirstAsync: async (sql, params) => database.get(sql, params),
-        // Closing one in memory would lose what a file keeps.
-        closeAsync: async () => folder && close(),
+        execAsync: async (sql) => getDatabase().exec(sql),
+        runAsync: async (sql, params = []) => getDatabase().run(sql, validateParams(params)),
+        getAllAsync: async (sql, params = []) => getDatabase().all(sql, validateParams(params)),
+        getFirstAsync: async (sql, params = []) => getDatabase().get(sql, validateParams(params)),
+        async closeAsync() {
+          isClosed = true;
+          // Closing an in-memory database would discard its data.
+          if (directory) close();
+        },
       };
     },
 
     async remove(name) {
       close();
-      if (folder) for (const ending of ['', '-wal']) rmSync(join(folder, name + ending), { force: true });
+      if (directory) for (const suffix of ['', '-wal']) rmSync(join(directory, name + suffix), { force: true });
     },
   };
 }

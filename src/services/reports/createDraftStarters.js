@@ -7,6 +7,7 @@ import { blankForm, continuationFields, correctionFields, customerFields, taskFi
 import { customerContent } from './formContent.js';
 import { newReportPath } from './reportFiles.js';
 import { readSignedReport } from './signedReports.js';
+import { storeWithFiles } from './storeWithFiles.js';
 
 async function requireReport(tx, id, { correction }) {
   const report = await readSignedReport(tx, id);
@@ -16,13 +17,21 @@ async function requireReport(tx, id, { correction }) {
   return report;
 }
 
+const updateCorrectionState = (tx, draftId, report, isCorrection) =>
+  tx.run('UPDATE drafts SET isCorrection = ?, customerRemarks = ? WHERE reportId = ?', [
+    isCorrection,
+    isCorrection ? report.document.customerRemarks : '',
+    draftId,
+  ]);
+
 /** The ways a draft begins: blank, for a customer, for a task, or from a signed report. */
-export function createDraftStarters({ database, device, draftStore }) {
+export function createDraftStarters(core) {
+  const { database, device, draftStore } = core;
   const { newId } = device;
 
-  async function insertDraft(tx, { companyId, caseId, previousReportId, taskId }, fields) {
+  async function insertDraft(tx, { id = newId(), companyId, caseId, previousReportId, taskId }, fields) {
     await requireActiveCompany(tx, companyId);
-    const [id, now] = [newId(), device.now()];
+    const now = device.now();
     const createdAt = toTimestamp(now);
     await tx.insert('reports', { id, companyId, caseId: caseId ?? newId(), previousReportId, taskId, createdAt });
     await tx.insert('drafts', { reportId: id, form: JSON.stringify({ ...blankForm(now), ...fields }) });
@@ -45,26 +54,41 @@ export function createDraftStarters({ database, device, draftStore }) {
     return photos;
   }
 
-  /** Starts a continuation over, as a copy of the report that it corrects or as a plain next visit. */
+  async function createFollowUpFields(draftId, report, isCorrection) {
+    if (!isCorrection) return carriedOver(database, report);
+    return { ...correctionFields(report, newId), photos: await copyPhotos(draftId, report) };
+  }
+
+  /** Resets a continuation's form, to a copy of the previous report if `correction` is set or else to a next visit. */
   const setCorrection = (id, correction) =>
     draftStore.withOpenDraft(id, async (draft) => {
       if (draft.isCorrection === correction) return;
       const report = await requireReport(database, draft.previous?.id, { correction });
-      const fields = correction
-        ? { ...correctionFields(report, newId), photos: await copyPhotos(id, report) }
-        : await carriedOver(database, report);
-      const remarks = correction ? report.document.customerRemarks : '';
+      const fields = await createFollowUpFields(id, report, correction);
       await database.transaction(async (tx) => {
         await draftStore.writeForm(tx, id, { ...blankForm(device.now()), ...fields });
-        await tx.run('UPDATE drafts SET isCorrection = ?, customerRemarks = ? WHERE reportId = ?', [
-          correction,
-          remarks,
-          id,
-        ]);
+        await updateCorrectionState(tx, id, report, correction);
       });
     });
 
+  /** Starts a continuation or a correction of the signed report `reportId`. Returns the draft's id. */
+  const continueFrom = (reportId, { correction = false } = {}) =>
+    draftStore.inTurn(async () => {
+      const id = newId();
+      const report = await requireReport(database, reportId, { correction });
+      const { companyId, caseId } = report;
+      await storeWithFiles(core, [id], {
+        writeFiles: () => createFollowUpFields(id, report, correction),
+        async writeRows(tx, fields) {
+          await insertDraft(tx, { id, companyId, caseId, previousReportId: reportId }, fields);
+          await updateCorrectionState(tx, id, report, correction);
+        },
+      });
+      return id;
+    });
+
   return {
+    continueFrom,
     setCorrection,
 
     /** A draft in a new case. */
@@ -73,16 +97,6 @@ export function createDraftStarters({ database, device, draftStore }) {
         const customer = await readCustomer(tx, customerId);
         return insertDraft(tx, { companyId }, customer && customerFields(customer));
       }),
-
-    async continueFrom(reportId, { correction = false } = {}) {
-      const id = await database.transaction(async (tx) => {
-        const report = await requireReport(tx, reportId, { correction });
-        const links = { companyId: report.companyId, caseId: report.caseId, previousReportId: reportId };
-        return insertDraft(tx, links, await carriedOver(tx, report));
-      });
-      if (correction) await setCorrection(id, true);
-      return id;
-    },
 
     /** The task's one draft, started now if there is none. */
     startForTask: (companyId, taskId) =>

@@ -3,7 +3,7 @@ import AppError from '../../helpers/AppError.js';
 import { printCopyOptions } from '../pdf/printCopy.js';
 import { newReportPath } from './reportFiles.js';
 
-const PICKING_FOR = 'pickingFor';
+const PENDING_PICK_KEY = 'pickingFor';
 const STORED_PHOTO = { longEdge: 1600, format: 'jpeg', quality: 0.8 };
 
 /** A draft's photos. Each gets its print copy when it is added, so that Finalize has none to make. */
@@ -32,34 +32,39 @@ export function createPhotos({ database, device, draftStore }) {
       return photo;
     });
 
-  // One at a time, since each is decoded at full size. One unreadable picture loses none of the others.
-  async function addAll(draftId, uris) {
-    const outcome = { photos: [], error: null };
+  // Sequential, since each image is decoded at full size. One failure does not affect the other photos.
+  async function addPhotos(draftId, uris) {
+    const result = { photos: [], error: null };
     for (const uri of uris) {
       try {
-        outcome.photos.push(await addOne(draftId, uri));
-        // The picker's copy may still hold the place where it was taken.
-        await files.discard(uri);
+        result.photos.push(await addOne(draftId, uri));
       } catch (error) {
-        outcome.error ??= error;
+        result.error ??= error;
       }
+      // The picker's copy may contain GPS data. If it cannot be deleted now, the start-up sweep deletes it.
+      await files.discard(uri).catch(() => {});
     }
-    return outcome;
+    return result;
   }
 
+  // A stale key is harmless, so a failure here must not cost the user the photo.
+  const clearPendingPick = () => keyValue.removeItem(PENDING_PICK_KEY).catch(() => {});
+
   return {
-    /** Adds what the user picks to the stored form, and answers the new entries with the first failure, if any. */
+    /** Adds the picked photos to the stored form. Returns the new `photos` and the first `error`, if any. */
     async pick(draftId, { source, limit }) {
       if (limit < 1) throw new AppError('validation.tooManyPhotos');
-      await keyValue.setItem(PICKING_FOR, draftId);
-      return addAll(draftId, await images.pick({ source, limit }));
+      await keyValue.setItem(PENDING_PICK_KEY, draftId);
+      return addPhotos(draftId, await images.pick({ source, limit }).finally(clearPendingPick));
     },
 
-    /** Android may end the app behind the camera. Adds that photo at the next start, and answers its draft's id. */
+    isPickPending: async () => Boolean(await keyValue.getItem(PENDING_PICK_KEY)),
+
+    /** Android may kill the app while the camera is open. Adds that photo at the next start, and returns its draft's id. */
     async recoverPick() {
-      const draftId = await keyValue.getItem(PICKING_FOR);
+      const draftId = await keyValue.getItem(PENDING_PICK_KEY);
       if (!draftId) return null;
-      const { photos, error } = await addAll(draftId, await images.recoverPick());
+      const { photos, error } = await addPhotos(draftId, await images.recoverPick().finally(clearPendingPick));
       if (error) throw error;
       return photos.length > 0 ? draftId : null;
     },

@@ -49,6 +49,11 @@ export function createSigning(core) {
     return logoPath;
   }
 
+  // Only a default for later drafts, so a failure must not reject a signature that is already stored.
+  async function rememberTechnicianName(technicianName) {
+    if (!settings.get().technicianName) await settings.update({ technicianName }).catch(() => {});
+  }
+
   return {
     finalize: (id) => finalize(core, id),
 
@@ -77,13 +82,13 @@ export function createSigning(core) {
           png,
         });
         const logoPath = await copyLogo(draft);
-        if (!settings.get().technicianName) await settings.update({ technicianName: content.technician });
         await database.transaction(async (tx) => {
           // Pins a technician's name that was only filled in from Settings.
           await draftStore.writeForm(tx, id, draft.form);
           await tx.insert('signatures', signature);
           await tx.update('reports', id, { document: JSON.stringify(content), logoPath });
         });
+        await rememberTechnicianName(content.technician);
       }),
 
     signAsTechnician: (id, { png }) =>

@@ -19,6 +19,12 @@ async function gatherImages(device, draft) {
   return { ...images, signatures: { ...images.signatures, technician } };
 }
 
+/** A signed report is immutable, so one that lacked an image could never be printed or uploaded. */
+async function requireFiles({ files }, paths) {
+  const results = await Promise.all(paths.map((path) => files.exists(path)));
+  if (results.includes(false)) throw new AppError('errors.draftFileMissing');
+}
+
 const documentOf = ({ frozenContent, signatures: { customer, technician } }, numbering, signedAt) => ({
   ...frozenContent,
   ...numbering,
@@ -35,8 +41,8 @@ export async function completeTask(tx, { companyId, taskId }) {
 }
 
 /**
- * Turns a draft with both signatures into a signed report. Its files are in place first; one transaction then takes the
- * number, stores the document and notes what the office is owed. A second tap finds the report and answers the same.
+ * Turns a draft with both signatures into a signed report. Its files are written first; one transaction then assigns
+ * the number, stores the document and queues the upload. Idempotent: a second call returns the same `{ id, number }`.
  */
 export const finalize = ({ database, device, draftStore, trash }, id) =>
   draftStore.inTurn(async () => {
@@ -49,7 +55,8 @@ export const finalize = ({ database, device, draftStore, trash }, id) =>
     const { companyId, form, createdAt } = draft;
     refuseUnready(draft, finalizeProblems(form, draft.signatures));
     const images = await gatherImages(device, draft);
-    const unusedFiles = await trash.strays(reportFolder(id), imagePaths(images));
+    await requireFiles(device, imagePaths(images));
+    const unusedFiles = await trash.findOrphans(reportFolder(id), imagePaths(images));
 
     const number = await database.transaction(async (tx) => {
       const company = await requireActiveCompany(tx, companyId);

@@ -4,22 +4,38 @@ import { imagePaths, reportFolder } from '../reports/reportFiles.js';
 import { SETTINGS_FOLDER } from '../settings/openSettings.js';
 import { SHARE_FOLDER } from './createTrash.js';
 
-/**
- * Removes the files that an interrupted step wrote and no row took up. It runs at start, before any step can be under
- * way, and reads no signed report's folder, so its time does not grow with the history.
- */
-export async function sweep({ database, device, draftStore, settings, trash }) {
-  await trash.emptyAtStart();
-  const logos = (await database.all('SELECT logoPath FROM companies')).map(({ logoPath }) => logoPath);
-  const strays = [
-    SHARE_FOLDER,
-    ...(await trash.strays(LOGOS_FOLDER, logos)),
-    ...(await trash.strays(SETTINGS_FOLDER, [settings.get().signaturePath])),
+async function clearCache({ device: { files }, photos }) {
+  await files.remove(SHARE_FOLDER);
+  // A pending camera result is a temporary file until `photos.recoverPick` stores it.
+  if (!(await photos.isPickPending())) await files.clearTemporary();
+}
+
+const emptyTrash = ({ trash }) => trash.emptyAtStart();
+
+async function removeOrphanedFiles({ database, device, draftStore, settings, trash }) {
+  const logoPaths = (await database.all('SELECT logoPath FROM companies')).map(({ logoPath }) => logoPath);
+  const orphanedPaths = [
+    ...(await trash.findOrphans(LOGOS_FOLDER, logoPaths)),
+    ...(await trash.findOrphans(SETTINGS_FOLDER, [settings.get().signaturePath])),
   ];
   for (const { reportId } of await database.all('SELECT reportId FROM drafts')) {
     const draft = await draftStore.read(reportId);
-    const kept = [...imagePaths(draftImages(draft)), ...draft.form.photos.map(({ originalPath }) => originalPath)];
-    strays.push(...(await trash.strays(reportFolder(reportId), kept)));
+    const originalPaths = draft.form.photos.map(({ originalPath }) => originalPath);
+    const referencedPaths = [...imagePaths(draftImages(draft)), ...originalPaths];
+    orphanedPaths.push(...(await trash.findOrphans(reportFolder(reportId), referencedPaths)));
   }
-  for (const path of strays) await device.files.remove(path);
+  for (const path of orphanedPaths) await device.files.remove(path);
+}
+
+/**
+ * Removes what interrupted operations left behind. It runs at start-up, before any operation can be in progress, and
+ * lists no signed report's directory, so its duration does not grow with the history.
+ */
+export async function sweep(core) {
+  for (const runStep of [clearCache, emptyTrash, removeOrphanedFiles]) {
+    // On a full disk the steps that write fail, and the others must still free space. The next start retries.
+    await runStep(core).catch(() => {});
+  }
+  // An erasure that was interrupted after its commit leaves the erased rows in the write-ahead log.
+  await core.database.purgeLog();
 }

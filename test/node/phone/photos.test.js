@@ -36,8 +36,22 @@ test('an eleventh photo is refused', async () => {
   assert.equal((await storedPhotos()).length, 10);
 });
 
+/** Starts a pick that never returns, as when the process is killed while the camera is open. */
+const openCameraWithoutResult = () =>
+  new Promise((resolve) => {
+    phone.device.images.pick = () => new Promise(() => resolve());
+    phone.photos.pick(draftId, { source: 'camera', limit: 1 });
+  });
+
+test('a start keeps temporary files while a camera result is pending', async () => {
+  await openCameraWithoutResult();
+  const cameraUri = phone.device.files.addTemporary(PHOTO_JPEG);
+  phone = await phone.restart();
+  assert.deepEqual(phone.device.files.bytesOfUri(cameraUri), PHOTO_JPEG);
+});
+
 test('a photo taken while Android ended the app joins its draft at the next start', async () => {
-  await phone.photos.pick(draftId, { source: 'camera', limit: 1 });
+  await openCameraWithoutResult();
   phone.device.images.behindCamera.push(PHOTO_JPEG);
   phone = await phone.restart();
   assert.equal(await phone.photos.recoverPick(), draftId);

@@ -1,13 +1,13 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/atoms/Badge.jsx';
+import ErrorText from '../../components/atoms/ErrorText.jsx';
 import ChoiceGroup from '../../components/molecules/ChoiceGroup.jsx';
 import FormikField from '../../components/molecules/FormikField.jsx';
-import Notice from '../../components/molecules/Notice.jsx';
 import SectionCard from '../../components/molecules/SectionCard.jsx';
 import { seriesOf } from '../../services/backup/restoring/restoreForm.js';
 
-function standingOf({ match, removedAt }) {
+function getStanding({ match, removedAt }) {
   if (removedAt && (!match || match.removedAt)) return 'removed';
   return match ? 'known' : 'new';
 }
@@ -15,10 +15,11 @@ function standingOf({ match, removedAt }) {
 /** One company of a backup: its next number and, when only the VAT number matches, whether it is the one here. */
 export default function CompanyAnswer({ company, name }) {
   const { t } = useTranslation();
-  const [{ value: answer }, { touched, error }, { setValue }] = useField(name);
+  const [{ value: answer }, { error }, { setValue }] = useField(name);
+  const [, isSameMeta] = useField(`${name}.isSame`);
   const { match } = company;
 
-  function choose(isSame) {
+  function setIsSame(isSame) {
     const typed = Number(answer.nextNumber);
     const wasRaised = typed > seriesOf(company, answer.isSame).nextNumber;
     setValue({ isSame, nextNumber: String(Math.max(wasRaised ? typed : 0, seriesOf(company, isSame).nextNumber)) });
@@ -33,12 +34,12 @@ export default function CompanyAnswer({ company, name }) {
           options={[true, false]}
           labelOf={(isSame) => t(isSame ? 'backup.plan.same' : 'backup.plan.apart')}
           value={answer.isSame}
-          onChange={choose}
+          onChange={setIsSame}
         />
       ) : (
-        <Badge tone={match ? 'neutral' : 'info'}>{t(`backup.plan.standing.${standingOf(company)}`)}</Badge>
+        <Badge tone={match ? 'neutral' : 'info'}>{t(`backup.plan.standing.${getStanding(company)}`)}</Badge>
       )}
-      {touched?.isSame && error?.isSame && <Notice tone="danger">{t(`validation.${error.isSame}`)}</Notice>}
+      {isSameMeta.touched && isSameMeta.error && <ErrorText>{t(`validation.${isSameMeta.error}`)}</ErrorText>}
       <FormikField
         name={`${name}.nextNumber`}
         label={t('backup.plan.nextNumber', { lowest })}

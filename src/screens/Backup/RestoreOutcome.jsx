@@ -6,7 +6,8 @@ import SectionCard from '../../components/molecules/SectionCard.jsx';
 import Screen from '../Screen.jsx';
 import Figures from './Figures.jsx';
 
-export default function RestoreOutcome({ outcome: { reports, drafts, alreadyHere, clashes, companiesToRescan } }) {
+export default function RestoreOutcome({ outcome }) {
+  const { reports, drafts, alreadyHere, clashes, missingPdfs, companiesToRescan } = outcome;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const footer = (
@@ -22,6 +23,7 @@ export default function RestoreOutcome({ outcome: { reports, drafts, alreadyHere
         <Figures values={{ reportsAdded: reports, draftsAdded: drafts, alreadyHere }} />
       </SectionCard>
       {clashes > 0 && <Notice tone="warning">{t('backup.outcome.clashes', { total: clashes })}</Notice>}
+      {missingPdfs > 0 && <Notice>{t('backup.outcome.missingPdfs', { count: missingPdfs })}</Notice>}
       {drafts > 0 && <Notice>{t('backup.outcome.drafts')}</Notice>}
       {companiesToRescan.length > 0 && (
         <Notice

@@ -2,33 +2,33 @@ import { strToU8 } from 'fflate';
 import AppError from '../../../helpers/AppError.js';
 import {
   BACKUP_FORMAT,
-  filesOf,
   KINDS,
+  listFiles,
   MANIFEST_NAME,
-  MOST_FILE_BYTES,
-  MOST_JSON_BYTES,
+  MAX_FILE_BYTES,
+  MAX_JSON_BYTES,
+  MAX_PAGE_RECORDS,
   pageName,
-  RECORDS_A_PAGE,
 } from './layout.js';
 
-const PAGE_LETTERS = 256 * 1024;
+const TARGET_PAGE_LENGTH = 256 * 1024;
 
-/** Puts records, and the files that they name, into a zip that is being written. */
+/** Adds records, and the files that they reference, to a zip that is being written. */
 export function createArchiveWriter(zip, files) {
-  const pages = Object.fromEntries(KINDS.map((kind) => [kind, 0]));
-  const waiting = {};
-  let lostFiles = 0;
+  const pageCounts = Object.fromEntries(KINDS.map((kind) => [kind, 0]));
+  const openPages = {};
+  let missingFileCount = 0;
 
-  // Better no backup than one that a restore would refuse.
-  function addEntry(name, bytes, mostBytes, options) {
-    if (bytes.length > mostBytes) throw new AppError('backup.errors.itemTooLarge');
+  // Failing now is better than writing a backup that a restore would refuse.
+  function addEntry(name, bytes, maxBytes, options) {
+    if (bytes.length > maxBytes) throw new AppError('backup.errors.itemTooLarge');
     return zip.add(name, bytes, options);
   }
 
-  const addJson = (name, json) => addEntry(name, strToU8(json), MOST_JSON_BYTES, { compress: true });
+  const addJson = (name, json) => addEntry(name, strToU8(json), MAX_JSON_BYTES, { compress: true });
 
-  // One file that the phone has lost must not keep everything else from being saved.
-  async function readIfThere(path) {
+  // One file that is missing from the phone must not prevent the backup of everything else.
+  async function readFileIfExists(path) {
     try {
       return await files.read(path);
     } catch (error) {
@@ -37,37 +37,45 @@ export function createArchiveWriter(zip, files) {
     }
   }
 
-  async function withFilesAdded(kind, record) {
-    const lost = [];
-    for (const { path, name } of filesOf(kind, record)) {
-      const bytes = await readIfThere(path);
-      if (bytes) await addEntry(name, bytes, MOST_FILE_BYTES);
-      else lost.push(path);
+  /** Returns the file's digest, or null if it is missing from the phone. */
+  async function addFile({ path, name }) {
+    const bytes = await readFileIfExists(path);
+    if (!bytes) {
+      missingFileCount += 1;
+      return null;
     }
-    lostFiles += lost.length;
-    return JSON.stringify(lost.length > 0 ? { ...record, lostFiles: lost } : record);
+    const { size, checksum } = await addEntry(name, bytes, MAX_FILE_BYTES);
+    return { size, checksum };
   }
 
-  async function endPage(kind) {
-    await addJson(pageName(kind, pages[kind]), `[${waiting[kind].records.join(',\n')}]`);
-    pages[kind] += 1;
-    delete waiting[kind];
+  /** Adds the files of `record`. Returns its JSON, with their digests by path. */
+  async function addRecordFiles(kind, record) {
+    const digests = [];
+    for (const file of listFiles(kind, record)) digests.push([file.path, await addFile(file)]);
+    return JSON.stringify(digests.length > 0 ? { ...record, digests: Object.fromEntries(digests) } : record);
+  }
+
+  async function flushPage(kind) {
+    await addJson(pageName(kind, pageCounts[kind]), `[${openPages[kind].records.join(',\n')}]`);
+    pageCounts[kind] += 1;
+    delete openPages[kind];
   }
 
   return {
     async add(kind, record) {
-      const json = await withFilesAdded(kind, record);
-      const page = (waiting[kind] ??= { records: [], letters: 0 });
+      const json = await addRecordFiles(kind, record);
+      const page = (openPages[kind] ??= { records: [], length: 0 });
       page.records.push(json);
-      page.letters += json.length;
-      if (page.records.length === RECORDS_A_PAGE[kind] || page.letters >= PAGE_LETTERS) await endPage(kind);
+      page.length += json.length;
+      if (page.records.length === MAX_PAGE_RECORDS[kind] || page.length >= TARGET_PAGE_LENGTH) await flushPage(kind);
     },
 
-    /** Answers how many files were missing from the phone. */
-    async finish(manifest) {
-      for (const kind of Object.keys(waiting)) await endPage(kind);
-      await addJson(MANIFEST_NAME, await withFilesAdded('manifest', { format: BACKUP_FORMAT, ...manifest, pages }));
-      return lostFiles;
+    /** Writes the open pages and the manifest. Returns the number of files that were missing from the phone. */
+    async finish(manifestFields) {
+      for (const kind of Object.keys(openPages)) await flushPage(kind);
+      const manifest = { format: BACKUP_FORMAT, ...manifestFields, pages: pageCounts };
+      await addJson(MANIFEST_NAME, await addRecordFiles('manifest', manifest));
+      return missingFileCount;
     },
   };
 }

@@ -3,7 +3,7 @@ import { LOGOS_FOLDER } from '../../companies/createCompanies.js';
 import { count, counter, flag, id, isInside, listOf, record, text, textOrNull, timestamp } from './fields.js';
 import { BACKUP_FORMAT, KINDS } from './layout.js';
 
-const MOST_COMPANIES = 1000;
+const MAX_COMPANY_COUNT = 1000;
 
 const company = record({
   id: id(),
@@ -30,7 +30,7 @@ export const manifestSchema = record({
   part: counter(),
   isLastPart: flag(),
   pages: record(Object.fromEntries(KINDS.map((kind) => [kind, count()]))),
-  companies: listOf(company, MOST_COMPANIES),
+  companies: listOf(company, MAX_COMPANY_COUNT),
   settings: record({
     technicianName: text(),
     signaturePath: textOrNull(),
@@ -40,5 +40,4 @@ export const manifestSchema = record({
     theme: text().oneOf(['system', 'light', 'dark']),
     activeCompanyId: textOrNull(),
   }),
-  lostFiles: listOf(text()).optional(),
 });

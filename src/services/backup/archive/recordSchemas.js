@@ -2,7 +2,7 @@ import { LIMITS, reportContentSchema, reportSchema, SIGNER_ROLES, WORK_TYPES } f
 import { number } from 'yup';
 import { reportFolder } from '../../reports/reportFiles.js';
 import { count, flag, id, isInside, listOf, record, text, textOrNull, timestamp } from './fields.js';
-import { filesOf } from './layout.js';
+import { listFiles } from './layout.js';
 
 const customer = record({
   id: id(),
@@ -72,7 +72,6 @@ export const RECORD_SCHEMAS = {
       photos: listOf(photoFiles, LIMITS.photos),
       signatures: record({ customer: id(), technician: id() }).noUnknown(),
     }),
-    lostFiles: listOf(text()).optional(),
   }),
 
   drafts: record({
@@ -90,7 +89,6 @@ export const RECORD_SCHEMAS = {
     signatures: listOf(
       record({ role: text().oneOf(SIGNER_ROLES), signerName: text(), pngPath: id(), signedAt: timestamp() }),
     ),
-    lostFiles: listOf(text()).optional(),
   }),
 
   restoredDrafts: record({ originalId: id() }),
@@ -99,7 +97,7 @@ export const RECORD_SCHEMAS = {
 export const areDistinct = (values) => new Set(values).size === values.length;
 
 const staysInFolder = (kind, item, reportId) =>
-  filesOf(kind, item).every(({ path }) => isInside(reportFolder(reportId), path));
+  listFiles(kind, item).every(({ path }) => isInside(reportFolder(reportId), path));
 
 /** What a record of the right shape must also keep to. A report's files can never land on another's. */
 export const RECORD_RULES = {

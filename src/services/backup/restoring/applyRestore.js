@@ -9,17 +9,14 @@ import { restoreSettings } from './restoreSettings.js';
 
 async function restorePages(restore) {
   const { database, draftStore, archive, companies } = restore;
-  const underLocalCompany = (row) => ({ ...row, companyId: companies.get(row.companyId)?.id ?? row.companyId });
-  // Issued numbers come first, so that none can be used again however early a restore is cut short.
+  const mapCompanyId = (row) => ({ ...row, companyId: companies.get(row.companyId)?.id ?? row.companyId });
+  // Issued numbers come first, so that none can be reused after an interrupted restore.
   const steps = {
-    numbers: (rows) => addPlainRows(database, 'numbers', rows.map(underLocalCompany)),
-    // A company that was already here has newer tasks from its office.
-    tasks: (rows) =>
-      addPlainRows(
-        database,
-        'tasks',
-        rows.filter(({ companyId }) => companies.get(companyId).isNew),
-      ),
+    numbers: (rows) => addPlainRows(database, 'numbers', rows.map(mapCompanyId)),
+    tasks(rows) {
+      const neededTasks = rows.filter(({ companyId }) => companies.get(companyId).needsTasks);
+      return addPlainRows(database, 'tasks', neededTasks.map(mapCompanyId));
+    },
     reports: (reports) => restoreReports(restore, reports),
     drafts: (drafts) => restoreDrafts(restore, drafts),
     restoredDrafts: (rows) => addPlainRows(database, 'restoredDrafts', rows),
@@ -36,7 +33,7 @@ async function restorePages(restore) {
  */
 export async function applyRestore(core, { archives }, choices, job) {
   const { database, device } = core;
-  const outcome = { reports: 0, drafts: 0, alreadyHere: 0 };
+  const outcome = { reports: 0, drafts: 0, alreadyHere: 0, missingPdfs: 0 };
   const total = archives.reduce((sum, { reports, drafts }) => sum + reports + drafts, 0);
   const shared = { ...core, outcome, advance: createProgress(total, job), customerIds: new Map() };
 

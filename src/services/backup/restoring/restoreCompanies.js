@@ -2,7 +2,7 @@ import { foldText } from '@fieldslip/rules';
 import { matchCompany, readCompany } from '../../companies/companyRows.js';
 import { LOGOS_FOLDER } from '../../companies/createCompanies.js';
 import { completeTask } from '../../reports/finalize.js';
-import { filesOf } from '../archive/layout.js';
+import { listFiles } from '../archive/layout.js';
 
 /** A company added by hand takes its office's series on being linked, as it does at a scan. */
 export const prefixAfterMerge = (local, company) =>
@@ -13,12 +13,13 @@ async function findLocal(tx, company, choice) {
   return match && !match.needsConfirmation ? match.company : readCompany(tx, choice?.mergeInto);
 }
 
-// A logo that no row takes up goes at the next start.
-async function restoreLogo({ files, newId }, archive, { logoPath }) {
-  const file = filesOf('manifest', archive.manifest).find(({ path }) => path === logoPath);
+// If the transaction fails, the start-up sweep deletes the unreferenced file.
+async function restoreLogo(tx, { device: { files, newId }, trash }, archive, { logoPath }) {
+  const file = listFiles('manifest', archive.manifest).find(({ path }) => path === logoPath);
   if (!file) return null;
   const path = (await files.exists(logoPath)) ? `${LOGOS_FOLDER}/${newId()}.png` : logoPath;
-  await files.write(path, await archive.readFile(file.name));
+  await files.write(path, await archive.readFile(file));
+  await trash.release(tx, [path]);
   return path;
 }
 
@@ -44,6 +45,13 @@ async function oweCompletion(tx, { id: companyId }, taskId) {
   if (!report) await completeTask(tx, { companyId, taskId });
 }
 
+/**
+ * A company that has contacted its office from this phone has newer tasks. Tasks are restored before reports, so one
+ * that has reports already has its tasks, also after an interrupted restore.
+ */
+const needsArchivedTasks = async (tx, { id, refreshedAt }) =>
+  !refreshedAt && !(await tx.first('SELECT 1 FROM report_summaries WHERE companyId = ?', [id]));
+
 async function addCompany(tx, { id, name, vatNumber, address, phone, email, prefix, createdAt, removedAt }) {
   await tx.insert('companies', { id, name, vatNumber, address, phone, email, prefix, createdAt, removedAt });
   return readCompany(tx, id);
@@ -51,10 +59,10 @@ async function addCompany(tx, { id, name, vatNumber, address, phone, email, pref
 
 /**
  * Merges an archive's companies into the phone's, whose details stay. A counter only ever rises.
- * @returns {Promise<Map<string, { id: string, isNew: boolean }>>} the phone's company for each of the archive's ids
+ * @returns {Promise<Map<string, { id: string, isNew: boolean, needsTasks: boolean }>>} local companies by archived id
  */
-export const restoreCompanies = ({ database, device }, archive, choices) =>
-  database.transaction(async (tx) => {
+export const restoreCompanies = (core, archive, choices) =>
+  core.database.transaction(async (tx) => {
     const targets = new Map();
     for (const company of archive.manifest.companies) {
       const choice = choices.find(({ id }) => id === company.id);
@@ -68,12 +76,12 @@ export const restoreCompanies = ({ database, device }, archive, choices) =>
       // A company that is linked here has its link, logo and roster from its office.
       if (!local.remoteCompanyId) {
         const { remoteCompanyId, hasPortal, portalEnabled } = company;
-        const logoPath = local.logoPath ?? (await restoreLogo(device, archive, company));
+        const logoPath = local.logoPath ?? (await restoreLogo(tx, core, archive, company));
         await tx.update('companies', local.id, { remoteCompanyId, hasPortal, portalEnabled, logoPath });
         await addTechnicians(tx, local.id, company.technicians);
       }
       for (const taskId of company.owedTaskIds) await oweCompletion(tx, local, taskId);
-      targets.set(company.id, { id: local.id, isNew: !found });
+      targets.set(company.id, { id: local.id, isNew: !found, needsTasks: await needsArchivedTasks(tx, local) });
     }
     return targets;
   });

@@ -1,8 +1,8 @@
 import { eraseReports } from '../../reports/eraseReports.js';
 import { reportFolder } from '../../reports/reportFiles.js';
-import { filesOf } from '../archive/layout.js';
+import { storeWithFiles } from '../../reports/storeWithFiles.js';
+import { listFiles } from '../archive/layout.js';
 import { readDraftRecord } from '../saving/readRecords.js';
-import { storeWithFiles } from './storeWithFiles.js';
 
 async function insertDraft(tx, newId, id, draft, moved) {
   const { companyId, caseId, previousReportId, taskId, createdAt, form, customerRemarks, isCorrection } = draft;
@@ -45,7 +45,7 @@ function storeUnderNewId(restore, draft, { readFile, replacesOriginal = false })
   const moved = (path) => path && reportFolder(id) + path.slice(reportFolder(draft.id).length);
   return storeWithFiles(restore, [id], {
     async writeFiles() {
-      for (const file of filesOf('drafts', draft)) await device.files.write(moved(file.path), await readFile(file));
+      for (const file of listFiles('drafts', draft)) await device.files.write(moved(file.path), await readFile(file));
     },
     async writeRows(tx) {
       if (replacesOriginal) await eraseReports({ tx, trash }, [draft]);
@@ -76,7 +76,7 @@ export async function restoreDrafts(restore, drafts) {
     const { customerId } = draft.form;
     const form = { ...draft.form, customerId: customerIds.get(customerId) ?? customerId };
     const local = { ...draft, form, companyId: companies.get(draft.companyId).id };
-    await storeUnderNewId(restore, local, { readFile: ({ name }) => archive.readFile(name) });
+    await storeUnderNewId(restore, local, { readFile: archive.readFile });
     outcome.drafts += 1;
   }
 }

@@ -1,18 +1,50 @@
 import { storeSignedReport } from '../../reports/signedReports.js';
-import { filesOf } from '../archive/layout.js';
+import { storeWithFiles } from '../../reports/storeWithFiles.js';
+import { listFiles } from '../archive/layout.js';
 import { restoreCase, restoreCustomer } from './restoreCustomers.js';
 import { moveDraftAside } from './restoreDrafts.js';
-import { storeWithFiles } from './storeWithFiles.js';
 
-const LISTED = '(SELECT value FROM json_each(?))';
+const JSON_LIST = '(SELECT value FROM json_each(?1))';
+const LINE_TABLES = ['equipment_lines', 'part_lines', 'signatures'];
 
-async function storeReport(tx, restore, report) {
-  const company = restore.companies.get(report.companyId);
-  const customerId = await restoreCustomer(tx, restore, company, report.customer);
-  const lineIds = [...report.lineIds];
-  const nextLineId = () => lineIds.shift() ?? restore.device.newId();
-  await storeSignedReport(tx, { ...report, companyId: company.id, customerId }, nextLineId);
-  await restoreCase(tx, restore, company, report);
+/** Returns a function that maps an archived line id to itself, or to a new id if another row has it. */
+async function createLineIdAllocator(tx, { newId }, reports) {
+  const rows = await tx.all(
+    LINE_TABLES.map((table) => `SELECT id FROM ${table} WHERE id IN ${JSON_LIST}`).join(' UNION ALL '),
+    [JSON.stringify(reports.flatMap(({ lineIds }) => lineIds))],
+  );
+  const usedIds = new Set(rows.map(({ id }) => id));
+  return (archivedId) => {
+    const id = archivedId && !usedIds.has(archivedId) ? archivedId : newId();
+    usedIds.add(id);
+    return id;
+  };
+}
+
+async function insertReports(tx, restore, reports) {
+  const allocateLineId = await createLineIdAllocator(tx, restore.device, reports);
+  for (const report of reports) {
+    const company = restore.companies.get(report.companyId);
+    const customerId = await restoreCustomer(tx, restore, company, report.customer);
+    const lineIds = [...report.lineIds];
+    await storeSignedReport(tx, { ...report, companyId: company.id, customerId }, () =>
+      allocateLineId(lineIds.shift()),
+    );
+    await restoreCase(tx, restore, company, report);
+  }
+}
+
+/** Returns `report` as it is to be stored: if its PDF is not in the archive, it is printed again on demand. */
+async function extractReportFiles({ archive, device, outcome }, report) {
+  let pdfPath = null;
+  for (const file of listFiles('reports', report)) {
+    const bytes = await archive.readFile(file);
+    if (!bytes) continue;
+    await device.files.write(file.path, bytes);
+    if (file.isPdf) pdfPath = file.path;
+  }
+  if (!pdfPath) outcome.missingPdfs += 1;
+  return { ...report, pdfPath };
 }
 
 /** A report that this phone never sent may since have been sent, or asked for, on the phone that made the backup. */
@@ -23,37 +55,40 @@ const catchUpUpload = (tx, { document, status, uploadState }) =>
     document.id,
   ]);
 
-/** Adds those of a page's signed reports whose ids the phone lacks, all of them or none. */
+/** Adds the signed reports of `page` whose ids are not on the phone, in one transaction. */
 export async function restoreReports(restore, page) {
-  const { database, device, archive, outcome, advance } = restore;
-  const missing = new Map(page.map((report) => [report.document.id, report]));
-  const ids = JSON.stringify([...missing.keys()]);
-  const present = [];
-  for (const { id, status } of await database.all(`SELECT id, status FROM reports WHERE id IN ${LISTED}`, [ids])) {
+  const { database, outcome, advance } = restore;
+  const newReports = new Map(page.map((report) => [report.document.id, report]));
+  const idsJson = JSON.stringify([...newReports.keys()]);
+  const existingReports = [];
+  const existingRows = await database.all(`SELECT id, status FROM reports WHERE id IN ${JSON_LIST}`, [idsJson]);
+  for (const { id, status } of existingRows) {
     if (status === 'draft') {
       await moveDraftAside(restore, id);
     } else {
-      present.push(missing.get(id));
-      missing.delete(id);
+      existingReports.push(newReports.get(id));
+      newReports.delete(id);
     }
   }
-  await advance(present.length);
+  await advance(existingReports.length);
 
-  await storeWithFiles(restore, [...missing.keys()], {
+  await storeWithFiles(restore, [...newReports.keys()], {
     async writeFiles() {
-      for (const report of missing.values()) {
-        for (const { path, name } of filesOf('reports', report)) {
-          await device.files.write(path, await archive.readFile(name));
-        }
+      const extractedReports = [];
+      for (const report of newReports.values()) {
+        extractedReports.push(await extractReportFiles(restore, report));
         await advance();
       }
+      return extractedReports;
     },
-    async writeRows(tx) {
-      for (const report of missing.values()) await storeReport(tx, restore, report);
-      for (const report of present.filter(({ uploadState }) => uploadState !== 'none')) await catchUpUpload(tx, report);
-      await tx.run(`UPDATE report_summaries SET hasCopy = 1 WHERE reportId IN ${LISTED}`, [ids]);
+    async writeRows(tx, extractedReports) {
+      await insertReports(tx, restore, extractedReports);
+      for (const report of existingReports) {
+        if (report.uploadState !== 'none') await catchUpUpload(tx, report);
+      }
+      await tx.run(`UPDATE report_summaries SET hasCopy = 1 WHERE reportId IN ${JSON_LIST}`, [idsJson]);
     },
   });
-  outcome.reports += missing.size;
-  outcome.alreadyHere += present.length;
+  outcome.reports += newReports.size;
+  outcome.alreadyHere += existingReports.length;
 }

@@ -1,6 +1,6 @@
 import { foldText } from '@fieldslip/rules';
 import { DEFAULT_SETTINGS } from '../../settings/openSettings.js';
-import { filesOf } from '../archive/layout.js';
+import { listFiles } from '../archive/layout.js';
 
 /** Fills the settings that are still at their defaults. What the user has chosen on this phone stays. */
 export async function restoreSettings({ settings, archive, companies }) {
@@ -22,8 +22,8 @@ export async function restoreSettings({ settings, archive, companies }) {
 
   // A colleague's backup must not put their signature over this technician's name.
   const isOwn = foldText(settings.get().technicianName) === foldText(technicianName);
-  const signature = filesOf('manifest', manifest).find(({ path }) => path === signaturePath);
+  const signature = listFiles('manifest', manifest).find(({ path }) => path === signaturePath);
   if (signature && isOwn && !settings.get().signaturePath) {
-    await settings.setSignature(await archive.readFile(signature.name));
+    await settings.setSignature(await archive.readFile(signature));
   }
 }

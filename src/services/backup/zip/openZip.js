@@ -1,58 +1,58 @@
 import crc32 from 'crc-32';
 import { Inflate } from 'fflate';
-import { damagedArchive, oversizedArchive } from '../refusals.js';
+import ArchiveError from '../ArchiveError.js';
+import { applyZip64Field } from './applyZip64Field.js';
 import { readDirectory } from './readDirectory.js';
 import { DEFLATED, STORED, localHeader } from './records.js';
 
-const LARGEST_ARCHIVE = 0xffffffff;
-const INFLATE_STEP = 16 * 1024;
+const MAX_ARCHIVE_BYTES = 0xffffffff;
+const INFLATE_CHUNK_BYTES = 16 * 1024;
+const ENCRYPTED_FLAG = 0x0001;
 
-/** In steps, so that an entry that lies about its size overflows `bytes` long before it fills memory. */
-function inflate(packed, size) {
+/** Inflates in chunks, so that data longer than the declared `size` overflows `bytes` before it can exhaust memory. */
+function inflateData(compressed, size) {
   const bytes = new Uint8Array(size);
-  let filled = 0;
+  let length = 0;
   const inflater = new Inflate((chunk) => {
-    bytes.set(chunk, filled);
-    filled += chunk.length;
+    bytes.set(chunk, length);
+    length += chunk.length;
   });
   try {
-    for (let at = 0; at < packed.length; at += INFLATE_STEP) {
-      inflater.push(packed.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= packed.length);
+    for (let start = 0; start < compressed.length; start += INFLATE_CHUNK_BYTES) {
+      const end = start + INFLATE_CHUNK_BYTES;
+      inflater.push(compressed.subarray(start, end), end >= compressed.length);
     }
   } catch (error) {
-    throw damagedArchive(error);
+    throw new ArchiveError('damaged', error);
   }
-  return bytes.subarray(0, filled);
+  return bytes.subarray(0, length);
 }
 
-/**
- * Opens the zip behind one of `device.files`' readers, telling `onName` each entry's name.
- * `read(name, mostBytes)` answers an entry's bytes, checked against its size and checksum.
- */
-export async function openZip(reader, onName) {
-  if (reader.size > LARGEST_ARCHIVE) throw oversizedArchive();
+/** Opens the zip behind a reader of `device.files`. */
+export async function openZip(reader) {
+  if (reader.size > MAX_ARCHIVE_BYTES) throw new ArchiveError('oversized');
   const source = {
     size: reader.size,
     async read(offset, length) {
-      if (length < 0 || offset + length > reader.size) throw damagedArchive();
+      if (length < 0 || offset + length > reader.size) throw new ArchiveError('damaged');
       return length ? reader.read(offset, length) : new Uint8Array(0);
     },
   };
-  const find = await readDirectory(source, onName);
+  const { createIndex } = await readDirectory(source);
 
-  async function read(name, mostBytes) {
-    const entry = await find(name);
-    if (!entry || ![STORED, DEFLATED].includes(entry.method)) throw damagedArchive();
-    const header = localHeader.decode(await source.read(entry.offset, localHeader.length));
-    if (!header || entry.offset + entry.packedSize > source.size) throw damagedArchive();
-    if (Math.max(entry.size, entry.packedSize) > mostBytes) throw oversizedArchive();
+  /** Returns the content of a directory entry, verified against its size and CRC-32. */
+  async function readContent(directoryEntry, maxBytes) {
+    const { flags, method, offset, packedSize, size, checksum } = await applyZip64Field(source, directoryEntry);
+    if (flags & ENCRYPTED_FLAG || ![STORED, DEFLATED].includes(method)) throw new ArchiveError('unsupported');
+    const header = localHeader.decode(await source.read(offset, localHeader.length));
+    if (!header || offset + packedSize > source.size) throw new ArchiveError('damaged');
+    if (Math.max(size, packedSize) > maxBytes) throw new ArchiveError('oversized');
 
-    const start = entry.offset + localHeader.length + header.nameLength + header.extraLength;
-    const packed = await source.read(start, entry.packedSize);
-    const bytes = entry.method === DEFLATED ? inflate(packed, entry.size) : packed;
-    if (bytes.length !== entry.size || crc32.buf(bytes) >>> 0 !== entry.checksum) throw damagedArchive();
+    const data = await source.read(offset + localHeader.length + header.nameLength + header.extraLength, packedSize);
+    const bytes = method === DEFLATED ? inflateData(data, size) : data;
+    if (bytes.length !== size || crc32.buf(bytes) >>> 0 !== checksum) throw new ArchiveError('damaged');
     return bytes;
   }
 
-  return { read };
+  return { createIndex, readContent };
 }

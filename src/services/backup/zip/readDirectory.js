@@ -1,85 +1,78 @@
-import crc32 from 'crc-32';
 import { strFromU8 } from 'fflate';
-import { damagedArchive, foreignArchive, oversizedArchive } from '../refusals.js';
+import ArchiveError from '../ArchiveError.js';
+import { createOffsetIndex } from './createOffsetIndex.js';
 import { directoryEnd, directoryEntry, localHeader, zip64End, zip64Locator } from './records.js';
 
-const LONGEST_COMMENT = 0xffff;
-const LONGEST_NAME = 1024;
-const WINDOW_BYTES = 64 * 1024;
-export const MOST_ENTRIES = 1_000_000;
+const MAX_COMMENT_BYTES = 0xffff;
+const MAX_NAME_BYTES = 1024;
+const MAX_ENTRY_COUNT = 1_000_000;
+const BUFFER_BYTES = 64 * 1024;
 
-const leavesItsFolder = (name) => /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i.test(name);
-
-async function readTotals(source) {
-  const tailLength = Math.min(source.size, zip64Locator.length + directoryEnd.length + LONGEST_COMMENT);
+async function readEndRecord(source) {
+  const tailLength = Math.min(source.size, zip64Locator.length + directoryEnd.length + MAX_COMMENT_BYTES);
   const tail = await source.read(source.size - tailLength, tailLength);
-  for (let at = tail.length - directoryEnd.length; at >= 0; at -= 1) {
-    const end = directoryEnd.decode(tail, at);
-    if (!end || at + directoryEnd.length + end.commentLength !== tail.length) continue;
-    const locator = zip64Locator.decode(tail, at - zip64Locator.length);
-    const totals = locator ? zip64End.decode(await source.read(locator.offset, zip64End.length)) : end;
-    if (totals) return totals;
+  for (let offset = tail.length - directoryEnd.length; offset >= 0; offset -= 1) {
+    const plainRecord = directoryEnd.decode(tail, offset);
+    if (!plainRecord || offset + directoryEnd.length + plainRecord.commentLength > tail.length) continue;
+    const locator = zip64Locator.decode(tail, offset - zip64Locator.length);
+    const endRecord = locator ? zip64End.decode(await source.read(locator.offset, zip64End.length)) : plainRecord;
+    if (endRecord) return endRecord;
   }
-  // A zip that has lost its end was cut short; anything else was never one.
+  // A file that starts like a zip is a truncated one.
   const head = await source.read(0, Math.min(source.size, localHeader.length));
-  throw localHeader.decode(head) ? damagedArchive() : foreignArchive();
+  throw new ArchiveError(localHeader.decode(head) ? 'damaged' : 'foreign');
 }
 
-function createEntryReader(source) {
-  let window = { start: 0, bytes: new Uint8Array(0) };
+// macOS writes decomposed accents, and Windows PowerShell writes backslashes.
+const normalizeName = (name) => name.normalize('NFC').replaceAll('\\', '/');
 
-  return async function entryAt(position) {
-    const needed = Math.min(source.size, position + directoryEntry.length + LONGEST_NAME);
-    if (position < window.start || needed > window.start + window.bytes.length) {
-      window = { start: position, bytes: await source.read(position, Math.min(WINDOW_BYTES, source.size - position)) };
+function createEntryReader(source) {
+  let buffer = new Uint8Array(0);
+  let bufferOffset = 0;
+
+  return async function readEntry(offset) {
+    const requiredEnd = Math.min(source.size, offset + directoryEntry.length + MAX_NAME_BYTES);
+    if (offset < bufferOffset || requiredEnd > bufferOffset + buffer.length) {
+      buffer = await source.read(offset, Math.min(BUFFER_BYTES, source.size - offset));
+      bufferOffset = offset;
     }
-    const entry = directoryEntry.decode(window.bytes, position - window.start);
-    if (!entry || entry.nameLength > LONGEST_NAME) throw damagedArchive();
-    const nameAt = position - window.start + directoryEntry.length;
-    // A Mac that unpacks and packs an archive again splits the accents from their letters.
-    entry.name = strFromU8(window.bytes.subarray(nameAt, nameAt + entry.nameLength)).normalize('NFC');
-    entry.next = position + directoryEntry.length + entry.nameLength + entry.extraLength + entry.commentLength;
+    const entry = directoryEntry.decode(buffer, offset - bufferOffset);
+    if (!entry || entry.nameLength > MAX_NAME_BYTES) throw new ArchiveError('damaged');
+    const nameStart = offset - bufferOffset + directoryEntry.length;
+    entry.name = normalizeName(strFromU8(buffer.subarray(nameStart, nameStart + entry.nameLength)));
+    entry.extraOffset = offset + directoryEntry.length + entry.nameLength;
     return entry;
   };
 }
 
-/**
- * Walks a zip's directory, telling `onName` each name, and answers `find(name)` → entry or null.
- * Names stay on disk: memory holds only a table of their hashes, 16 bytes an entry.
- */
-export async function readDirectory(source, onName) {
-  const { entries, directoryOffset, directorySize } = await readTotals(source);
-  if (entries * directoryEntry.length > directorySize || directoryOffset + directorySize > source.size) {
-    throw damagedArchive();
+/** Opens a zip's central directory. Its entries stay on disk, and are looked up through an index. */
+export async function readDirectory(source) {
+  const { entries: entryCount, directoryOffset, directorySize } = await readEndRecord(source);
+  if (entryCount * directoryEntry.length > directorySize || directoryOffset + directorySize > source.size) {
+    throw new ArchiveError('damaged');
   }
-  if (entries > MOST_ENTRIES) throw oversizedArchive();
+  if (entryCount > MAX_ENTRY_COUNT) throw new ArchiveError('oversized');
+  const readEntry = createEntryReader(source);
 
-  const entryAt = createEntryReader(source);
-  const slots = entries * 2 + 1;
-  const hashes = new Uint32Array(slots);
-  const positions = new Uint32Array(slots);
-
-  async function probe(name) {
-    const hash = crc32.str(name) >>> 0;
-    let slot = hash % slots;
-    for (; positions[slot]; slot = (slot + 1) % slots) {
-      const entry = hashes[slot] === hash && (await entryAt(positions[slot]));
-      if (entry?.name === name) return { entry };
+  /** Passes each entry to `onEntry` and indexes it by `getKey(entry)`, unless that is null. Returns `findEntries(key)`. */
+  async function createIndex(getKey, onEntry) {
+    const index = createOffsetIndex(entryCount);
+    let offset = directoryOffset;
+    for (let entryIndex = 0; entryIndex < entryCount; entryIndex += 1) {
+      const entry = await readEntry(offset);
+      onEntry?.(entry);
+      const key = getKey(entry);
+      if (key !== null) index.add(key, offset);
+      offset = entry.extraOffset + entry.extraLength + entry.commentLength;
     }
-    return { entry: null, slot, hash };
+    if (offset !== directoryOffset + directorySize) throw new ArchiveError('damaged');
+
+    return async function findEntries(key) {
+      const entries = [];
+      for (const candidateOffset of index.findCandidates(key)) entries.push(await readEntry(candidateOffset));
+      return entries.filter((entry) => getKey(entry) === key);
+    };
   }
 
-  let position = directoryOffset;
-  for (let count = 0; count < entries; count += 1) {
-    const { name, next } = await entryAt(position);
-    const { entry: namesake, slot, hash } = await probe(name);
-    if (namesake || leavesItsFolder(name)) throw damagedArchive();
-    hashes[slot] = hash;
-    positions[slot] = position;
-    onName(name);
-    position = next;
-  }
-  if (position !== directoryOffset + directorySize) throw damagedArchive();
-
-  return async (name) => (await probe(name.normalize('NFC'))).entry;
+  return { createIndex };
 }

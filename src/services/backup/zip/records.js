@@ -3,7 +3,7 @@
 
 export const STORED = 0;
 export const DEFLATED = 8;
-export const MOST_PLAIN_ENTRIES = 0xffff;
+export const ZIP64_ENTRY_COUNT = 0xffff;
 
 /** A signature followed by little-endian numbers, given as `{ field: width in bytes }`. */
 function record(signature, fields) {

@@ -2,7 +2,7 @@ import crc32 from 'crc-32';
 import { deflateSync, strToU8 } from 'fflate';
 import {
   DEFLATED,
-  MOST_PLAIN_ENTRIES,
+  ZIP64_ENTRY_COUNT,
   STORED,
   directoryEnd,
   directoryEntry,
@@ -71,17 +71,17 @@ async function appendFile(files, path, target) {
 
 function endRecords({ entries, directoryOffset, directorySize }) {
   const totals = (count) => ({ entries: count, entriesOnDisk: count, directoryOffset, directorySize });
-  if (entries < MOST_PLAIN_ENTRIES) return [directoryEnd.encode(totals(entries))];
+  if (entries < ZIP64_ENTRY_COUNT) return [directoryEnd.encode(totals(entries))];
   return [
     zip64End.encode({ ...totals(entries), remainingLength: 44, versionMadeBy: MADE_ON_UNIX, versionNeeded: 45 }),
     zip64Locator.encode({ offset: directoryOffset + directorySize, disks: 1 }),
-    directoryEnd.encode(totals(MOST_PLAIN_ENTRIES)),
+    directoryEnd.encode(totals(ZIP64_ENTRY_COUNT)),
   ];
 }
 
 /**
- * Writes a zip of under 4 GB, one entry at a time, and answers its size. `fill` gets `{ add, size }`.
- * The directory waits in a file of its own, so memory holds one entry however many there are.
+ * Writes a zip of under 4 GiB, one entry at a time, and returns its size. `fill` receives `{ add, size }`; `add` returns
+ * the new directory entry. The directory is buffered in a temporary file, so memory use is independent of its length.
  */
 export function writeZip({ files, path, modifiedAt }, fill) {
   const directoryPath = `${path}.directory`;
@@ -113,6 +113,7 @@ export function writeZip({ files, path, modifiedAt }, fill) {
           await archive.append(localHeader.encode(entry), nameBytes, packed);
           await directory.append(directoryEntry.encode(entry), nameBytes);
           entries += 1;
+          return entry;
         },
       }),
     );

@@ -65,7 +65,8 @@ export default {
     './plugins/withTransferRules.cjs',
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],
     ['expo-splash-screen', { image: './src/assets/adaptive-icon.png', imageWidth: 240, backgroundColor: NAVY }],
-    ['expo-localization', { supportedLocales: ['en', 'el'] }],
+    // Without `supportsRTL: false`, a right-to-left system language would mirror the English layout.
+    ['expo-localization', { supportedLocales: ['en', 'el'], supportsRTL: false }],
     'expo-camera',
     'expo-image-picker',
     'expo-speech-recognition',

@@ -68,6 +68,13 @@ describe('Android', () => {
     });
   });
 
+  test('keeps a left-to-right layout in every system language', () => {
+    expect(config._internal.modResults.android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
+  });
+
   test('can query the speech recognition service', () => {
     expect(JSON.stringify(getManifest().queries)).toContain('android.speech.RecognitionService');
   });

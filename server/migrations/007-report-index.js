@@ -30,7 +30,6 @@ export const up = ({ run }) =>
       signed_at timestamptz NOT NULL,
       received_at timestamptz NOT NULL,
       invoiced_at timestamptz,
-      has_erased_invoiced_version boolean NOT NULL DEFAULT false,
       needs_another_visit boolean NOT NULL,
       needs_follow_up boolean NOT NULL DEFAULT false,
       has_duplicate_number boolean NOT NULL DEFAULT false,
@@ -76,6 +75,13 @@ export const up = ({ run }) =>
 
     CREATE INDEX search_terms_by_trigram ON search_terms USING gin (company_id, term gin_trgm_ops)
       WITH (gin_pending_list_limit = 256);
+
+    -- A correction of such a visit is 'changed', even though the invoiced version no longer exists.
+    CREATE TABLE erased_invoiced_visits (
+      company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+      visit_id uuid NOT NULL,
+      PRIMARY KEY (company_id, visit_id)
+    );
 
     CREATE TABLE received_sequences (
       company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,

@@ -16,7 +16,6 @@ export default (sequelize) =>
       signedAt: DataTypes.DATE,
       receivedAt: DataTypes.DATE,
       invoicedAt: DataTypes.DATE,
-      hasErasedInvoicedVersion: DataTypes.BOOLEAN,
       needsAnotherVisit: DataTypes.BOOLEAN,
       // True if needsAnotherVisit is set and this is the latest visit of its case.
       needsFollowUp: DataTypes.BOOLEAN,

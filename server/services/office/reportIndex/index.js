@@ -21,6 +21,12 @@ const ADD_SEQUENCES = `
     GROUP BY prefix
   ON CONFLICT (company_id, prefix) DO UPDATE SET sequences = received_sequences.sequences + excluded.sequences`;
 
+const RECORD_ERASED_INVOICED_VISITS = `
+  INSERT INTO erased_invoiced_visits
+    SELECT company_id, visit_id FROM report_index
+    WHERE company_id = $companyId AND id = ANY($reportIds) AND invoiced_at IS NOT NULL
+  ON CONFLICT DO NOTHING`;
+
 const addSequences = (query, reports) =>
   query(ADD_SEQUENCES, {
     prefixes: reports.map(({ document }) => document.prefix),
@@ -91,12 +97,8 @@ export function createReportIndex({ database }) {
       const where = { companyId, id: reportIds };
       const entries = await ReportIndexEntry.findAll({ where, transaction });
       await removeSearchTerms(query, reportIds);
+      await query(RECORD_ERASED_INVOICED_VISITS, { reportIds });
       await ReportIndexEntry.destroy({ where, transaction });
-      const invoicedEntries = entries.filter((entry) => entry.invoicedAt || entry.hasErasedInvoicedVersion);
-      await ReportIndexEntry.update(
-        { hasErasedInvoicedVersion: true },
-        { where: { companyId, visitId: invoicedEntries.map(({ visitId }) => visitId) }, transaction },
-      );
       await updateDuplicateFlags(query, entries);
     },
   };

@@ -1,21 +1,18 @@
-const TERM_COUNTS = `
-  SELECT term, count(*) AS report_count FROM report_index, string_to_table(search_text, ' ') AS term
-  WHERE company_id = $companyId AND id = ANY($reportIds) GROUP BY term`;
+// $increment is 1 for added reports and -1 for removed ones. Returns the terms whose count has reached zero.
+const UPDATE_TERM_COUNTS = `
+  WITH updated AS (
+    INSERT INTO search_terms
+      SELECT $companyId::uuid, term, $increment * count(*) FROM report_index, string_to_table(search_text, ' ') AS term
+      WHERE company_id = $companyId AND id = ANY($reportIds) GROUP BY term
+    ON CONFLICT (company_id, term) DO UPDATE SET report_count = search_terms.report_count + excluded.report_count
+    RETURNING term, report_count
+  )
+  SELECT term FROM updated WHERE report_count = 0`;
 
-const INCREMENT_TERMS = `
-  INSERT INTO search_terms SELECT $companyId::uuid, term, report_count FROM (${TERM_COUNTS}) AS added
-  ON CONFLICT (company_id, term) DO UPDATE SET report_count = search_terms.report_count + excluded.report_count`;
-
-const DECREMENT_TERMS = `
-  UPDATE search_terms SET report_count = search_terms.report_count - removed.report_count
-  FROM (${TERM_COUNTS}) AS removed WHERE company_id = $companyId AND search_terms.term = removed.term
-  RETURNING search_terms.term, search_terms.report_count AS "reportCount"`;
-
-export const addSearchTerms = (query, reportIds) => query(INCREMENT_TERMS, { reportIds });
+export const addSearchTerms = (query, reportIds) => query(UPDATE_TERM_COUNTS, { reportIds, increment: 1 });
 
 /** Terms are reference-counted: each is deleted with the last report that contains it. */
 export async function removeSearchTerms(query, reportIds) {
-  const rows = await query(DECREMENT_TERMS, { reportIds });
-  const unusedTerms = rows.filter(({ reportCount }) => reportCount === 0).map(({ term }) => term);
+  const unusedTerms = (await query(UPDATE_TERM_COUNTS, { reportIds, increment: -1 })).map(({ term }) => term);
   await query('DELETE FROM search_terms WHERE company_id = $companyId AND term = ANY($unusedTerms)', { unusedTerms });
 }

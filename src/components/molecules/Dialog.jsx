@@ -6,8 +6,16 @@ import { spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
 import Card from '../atoms/Card.jsx';
 
-/** A titled dialog that stays above the keyboard. Its children scroll, and its `actions` stack beneath them. */
-export default function Dialog({ visible = true, title, actions, edgeToEdge = false, onDismiss, children }) {
+/** A dialog that stays above the keyboard. `title` and children scroll; `actions` stay fixed below them. */
+export default function Dialog({
+  visible = true,
+  title,
+  actions,
+  edgeToEdge = false,
+  maxWidth = 420,
+  onDismiss,
+  children,
+}) {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   if (!visible) return null;
@@ -18,17 +26,18 @@ export default function Dialog({ visible = true, title, actions, edgeToEdge = fa
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={{ paddingBottom: keyboardHeight }}
-        contentContainerStyle={styles.frame}
+        contentContainerStyle={[styles.frame, { maxWidth }]}
       >
         <Card role="dialog" aria-modal aria-label={title} style={[layout.shrink, styles.card]}>
-          <Text role="heading" aria-level={2} variant="titleLarge" style={styles.inset}>
-            {title}
-          </Text>
           <ScrollView
+            alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.stack, !edgeToEdge && styles.inset]}
+            contentContainerStyle={layout.stack}
           >
-            {children}
+            <Text role="heading" aria-level={2} variant="titleLarge" style={styles.inset}>
+              {title}
+            </Text>
+            <View style={[layout.stack, !edgeToEdge && styles.inset]}>{children}</View>
           </ScrollView>
           {actions && <View style={[styles.actions, styles.inset]}>{actions}</View>}
         </Card>
@@ -38,7 +47,7 @@ export default function Dialog({ visible = true, title, actions, edgeToEdge = fa
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '90%', maxWidth: 420, maxHeight: '92%', alignSelf: 'center' },
+  frame: { width: '90%', maxHeight: '92%', alignSelf: 'center' },
   card: { paddingTop: spacing.xl, paddingBottom: spacing.lg, gap: spacing.md },
   inset: { paddingHorizontal: spacing.xl },
   actions: { gap: spacing.xs, marginTop: spacing.sm },

@@ -1,15 +1,20 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { IconButton as PaperIconButton } from 'react-native-paper';
+import { IconButton as PaperIconButton, useTheme } from 'react-native-paper';
 import { sizes } from '../../core/theme.js';
-
-const spinner = ({ color }) => <ActivityIndicator aria-hidden color={color} />;
+import Icon from './Icon.jsx';
 
 export default function IconButton({ icon, label, color, loading = false, disabled, style, ...props }) {
+  const { colors } = useTheme();
+  const iconColor = color ?? colors.onSurfaceVariant;
+  // Paper overrides `iconColor` when disabled, with a grey that is invisible on the top bar.
+  const renderIcon = ({ size }) =>
+    loading ? <ActivityIndicator aria-hidden color={iconColor} /> : <Icon name={icon} size={size} color={iconColor} />;
+
   return (
     <PaperIconButton
-      icon={loading ? spinner : icon}
+      icon={renderIcon}
       accessibilityLabel={label}
-      iconColor={color}
+      iconColor={iconColor}
       disabled={disabled}
       hitSlop={0}
       style={[styles.button, disabled && styles.disabled, style]}

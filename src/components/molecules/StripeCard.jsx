@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
@@ -6,34 +6,44 @@ import Badge from '../atoms/Badge.jsx';
 import Card from '../atoms/Card.jsx';
 import QuietText from '../atoms/QuietText.jsx';
 
+// Window width divided by font scale. Below this value, a badge beside the title would split long words.
+const MIN_TWO_COLUMN_WIDTH = 300;
+
 /**
- * A list card. `lines` are texts, of which blank ones are left out; `badge` is `{ label, icon, tone }`. Children go
- * beneath the part that is tapped, so they may hold buttons of their own.
+ * A list card. Blank `lines` are omitted, and `badge` is `{ label, icon, tone }`. Children are rendered outside the
+ * pressable area, so they may contain buttons.
  */
 export default function StripeCard({ tone = 'neutral', title, lines = [], badge, date, onPress, children }) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleColumn = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const [firstLine, ...otherLines] = lines.filter(Boolean);
+
   const summary = (
     <View style={styles.summary}>
-      <View style={styles.texts}>
-        <Text variant="titleMedium" numberOfLines={2}>
-          {title}
-        </Text>
-        {lines.filter(Boolean).map((line, index) => (
-          <QuietText key={index} numberOfLines={2}>
-            {line}
-          </QuietText>
-        ))}
-      </View>
-      {Boolean(badge || date) && (
-        <View style={styles.corner}>
-          {badge && (
-            <Badge tone={badge.tone ?? tone} icon={badge.icon} style={styles.badge}>
-              {badge.label}
-            </Badge>
-          )}
-          {Boolean(date) && <QuietText style={styles.date}>{date}</QuietText>}
+      <View style={isSingleColumn ? styles.headerColumn : styles.headerRow}>
+        <View style={styles.texts}>
+          <Text variant="titleMedium" numberOfLines={3}>
+            {title}
+          </Text>
+          {firstLine && <QuietText numberOfLines={2}>{firstLine}</QuietText>}
         </View>
-      )}
+        {Boolean(badge || date) && (
+          <View style={isSingleColumn ? styles.statusRow : styles.statusColumn}>
+            {badge && (
+              <Badge tone={badge.tone ?? tone} icon={badge.icon} style={styles.badge}>
+                {badge.label}
+              </Badge>
+            )}
+            {Boolean(date) && <QuietText style={styles.date}>{date}</QuietText>}
+          </View>
+        )}
+      </View>
+      {otherLines.map((line, index) => (
+        <QuietText key={index} numberOfLines={2}>
+          {line}
+        </QuietText>
+      ))}
     </View>
   );
   return (
@@ -56,9 +66,12 @@ export default function StripeCard({ tone = 'neutral', title, lines = [], badge,
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   stripe: { width: 5 },
-  summary: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
-  texts: { flex: 1, gap: 2 },
-  corner: { maxWidth: '45%', gap: spacing.xs },
+  summary: { gap: 2, padding: spacing.md },
+  headerRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  headerColumn: { flexDirection: 'column-reverse', gap: spacing.xs },
+  texts: { flexShrink: 1, gap: spacing.xs },
+  statusColumn: { maxWidth: '45%', gap: spacing.xs },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
   badge: { alignSelf: 'flex-end' },
   date: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   extras: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, gap: spacing.sm },

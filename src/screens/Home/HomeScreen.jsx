@@ -23,6 +23,11 @@ export default function HomeScreen({ navigation }) {
   const { company, companies, select, ...query } = useActiveCompany();
   const newReport = useOpenDraft((drafts) => drafts.start({ companyId: company.id }));
 
+  const actions = [
+    company && { icon: 'magnify', label: t('history.search'), onPress: () => navigation.navigate('AllReports') },
+    { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
+  ];
+
   const footer = company ? (
     <Button kind="main" icon="plus" onPress={newReport.run}>
       {t('home.newReport')}
@@ -44,7 +49,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen
       title={t('common.appName')}
-      actions={[{ icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') }]}
+      actions={actions}
       footer={!query.loading && !query.error && footer}
       scrollProps={{ refreshControl }}
     >

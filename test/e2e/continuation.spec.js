@@ -1,0 +1,76 @@
+import { editorOn } from './support/editor.js';
+import { BAKERY, COLD_ROOM, expect, getReportCard, openCustomer, test } from './support/history.js';
+import { sharePdf, signAndFinalize } from './support/signing.js';
+
+async function finalizeCorrection(phone, diagnosis) {
+  await phone.getByRole('button', { name: 'Correct', exact: true }).click();
+  await phone.getByRole('button', { name: 'Start the correction' }).click();
+  await editorOn(phone).enter({ diagnosis });
+  await signAndFinalize(phone);
+}
+
+test('acceptance 12: "Continuation of" opens a draft in the same case, linked to the report', async ({ phone }) => {
+  await getReportCard(phone, 'A4').click();
+  await phone.getByRole('button', { name: 'Continuation of A4' }).click();
+
+  await expect(editorOn(phone).heading).toBeVisible();
+  const [report] = await phone.sql(`SELECT id, caseId FROM reports WHERE number = 'A4'`);
+  const drafts = await phone.sql(`SELECT previousReportId, caseId FROM reports WHERE status = 'draft'`);
+  expect(drafts).toEqual([{ previousReportId: report.id, caseId: report.caseId }]);
+});
+
+test('history: a continuation copies the customer, work site and equipment, but not the work', async ({ phone }) => {
+  await openCustomer(phone, BAKERY);
+  await phone.getByRole('button', { name: 'Continuation of A2' }).click();
+
+  const editor = editorOn(phone);
+  await expect(editor.field('name')).toHaveValue(BAKERY.name);
+  await expect(editor.field('siteAddress')).toHaveValue('Back store');
+  await expect(editor.field('serial')).toHaveValue(COLD_ROOM.serial);
+  await expect(editor.field('departure')).toHaveValue('');
+  await expect(editor.field('diagnosis')).toHaveValue('');
+  await expect(editor.field('description')).toHaveCount(0);
+});
+
+test('correction: a continuation marked "Corrects" becomes a copy without signatures', async ({ phone }) => {
+  await getReportCard(phone, 'A2').click();
+  await phone.getByRole('button', { name: 'Continuation of A2' }).click();
+  await phone.getByRole('switch', { name: 'Corrects A2' }).click();
+
+  const editor = editorOn(phone);
+  await expect(editor.field('diagnosis')).toHaveValue('Refrigerant leak at the valve');
+  await expect(editor.field('description')).toHaveValue('Refrigerant R32');
+  await expect(editor.total).toContainText('2:30');
+  await expect(editor.button('signatures.technician.title')).toBeVisible();
+  await expect(editor.button('signatures.customer.title')).toBeVisible();
+});
+
+test('correction: the PDF names the report that it replaces', async ({ phone }) => {
+  await getReportCard(phone, 'A1').click();
+  await finalizeCorrection(phone, 'The compressor is seized');
+
+  const { text } = await sharePdf(phone);
+  expect(text).toContain('The compressor is seized');
+  expect(text).toMatch(/replaces.*A1/i);
+});
+
+test('correction: a replaced report links to its correction and cannot be corrected again', async ({ phone }) => {
+  await getReportCard(phone, 'A1').click();
+  await finalizeCorrection(phone, 'The compressor is seized');
+  await phone.restart();
+  await getReportCard(phone, 'A1').click();
+
+  await expect(phone.getByRole('button', { name: 'Open A5' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Correct', exact: true })).toBeHidden();
+});
+
+test('correction: a 2:30 visit totals 2:30 after two corrections', async ({ phone }) => {
+  await getReportCard(phone, 'A1').click();
+  await finalizeCorrection(phone, 'The compressor is seized');
+  await finalizeCorrection(phone, 'The compressor relay is burnt');
+  await phone.restart();
+  await phone.getByRole('button', { name: 'All reports' }).click();
+
+  await expect(phone.getByRole('button', { name: 'Replaced' })).toHaveText([/A5/, /A1/]);
+  await expect(phone.getByText(/reports? · /)).toHaveText(['3 reports · 7:30', '1 report · 2:30']);
+});

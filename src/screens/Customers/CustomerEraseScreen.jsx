@@ -9,6 +9,7 @@ import PagedList from '../../components/molecules/PagedList.jsx';
 import SectionCard from '../../components/molecules/SectionCard.jsx';
 import SectionHeading from '../../components/molecules/SectionHeading.jsx';
 import useCustomerErasure from '../../hooks/customers/useCustomerErasure.js';
+import layout from '../../styles/layout.js';
 import ReportLink from '../History/ReportLink.jsx';
 import Screen from '../Screen.jsx';
 
@@ -29,7 +30,7 @@ export default function CustomerEraseScreen({ route }) {
         <QuietText>{t('customers.erase.elsewhere')}</QuietText>
       </SectionCard>
       {unsent > 0 && <Notice tone="warning">{t('customers.erase.unsent', { count: unsent })}</Notice>}
-      <SectionHeading title={t('customers.erase.list', { total: reports.length })} />
+      <SectionHeading title={t('customers.erase.list', { total: reports.length })} style={layout.listHeading} />
     </>
   );
   const footer = query.data && (

@@ -13,7 +13,7 @@ export default function CustomerForm({ customer }) {
   const { t } = useTranslation();
   const { form, isSaved } = useCustomerForm(customer);
   const footer = (
-    <Button kind="main" loading={form.isSubmitting} onPress={form.submitForm}>
+    <Button kind="main" icon="check" loading={form.isSubmitting} onPress={form.submitForm}>
       {t('common.save')}
     </Button>
   );

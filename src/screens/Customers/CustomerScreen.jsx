@@ -6,6 +6,7 @@ import SectionHeading from '../../components/molecules/SectionHeading.jsx';
 import useCustomer from '../../hooks/customers/useCustomer.js';
 import useOpenDraft from '../../hooks/useOpenDraft.js';
 import usePagedQuery from '../../hooks/usePagedQuery.js';
+import layout from '../../styles/layout.js';
 import Screen from '../Screen.jsx';
 import CaseCard from './CaseCard.jsx';
 import ContactCard from './ContactCard.jsx';
@@ -41,7 +42,7 @@ export default function CustomerScreen({ navigation, route }) {
     <>
       <ContactCard customer={customer} />
       <EquipmentList customer={customer} />
-      <SectionHeading title={t('customers.cases.title')} icon="folder-outline" />
+      <SectionHeading title={t('customers.cases.title')} icon="folder-outline" style={layout.listHeading} />
     </>
   );
 

@@ -7,6 +7,7 @@ import LinkRow from '../../components/molecules/LinkRow.jsx';
 import LoadState from '../../components/molecules/LoadState.jsx';
 import SectionHeading from '../../components/molecules/SectionHeading.jsx';
 import useServiceQuery from '../../hooks/useServiceQuery.js';
+import layout from '../../styles/layout.js';
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_A_TAP = 20;
@@ -26,7 +27,7 @@ export default function EquipmentList({ customer: { id, companyId } }) {
 
   return (
     <>
-      <SectionHeading title={t('customers.equipment.title')} icon="cog-outline" />
+      <SectionHeading title={t('customers.equipment.title')} icon="cog-outline" style={layout.listHeading} />
       <Card>
         {query.data.slice(0, shown).map((machine) => (
           <LinkRow

@@ -13,5 +13,5 @@ export default function MonthHeading({ month: { key, count, minutes } }) {
       {t('history.monthTotal', { count, hours: formatDuration(minutes) })}
     </Text>
   );
-  return <SectionHeading title={name} right={total} />;
+  return <SectionHeading title={name} right={total} style={layout.listHeading} />;
 }

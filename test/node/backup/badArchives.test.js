@@ -48,6 +48,14 @@ const ARCHIVES_BY_REASON = {
     'a missing page': removeEntry(REPORTS_PAGE),
     'a missing photo': removeEntry(photoName),
     'an edited photo': setEntry(photoName, LOGO_PNG),
+    'an edited signed report': replaceInPage('Αλλαγή φίλτρου', 'Αλλαγή συμπιεστή'),
+    'an edited draft that the customer has signed': withJsonChanged(
+      archive,
+      'fieldslip-data/drafts-1.json',
+      (drafts) => {
+        drafts.find(({ frozenContent }) => frozenContent).frozenContent.diagnosis = 'Edited';
+      },
+    ),
     'a page that is not JSON': setEntry(REPORTS_PAGE, strToU8('[{')),
     'two pages with one name': buildRawZip([...toRawEntries(files), { name: REPORTS_PAGE, data: strToU8('[]') }]),
     'JSON nested 100,000 levels deep': replaceInPage(

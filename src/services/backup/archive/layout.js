@@ -1,3 +1,4 @@
+import crc32 from 'crc-32';
 import { imagePaths } from '../../reports/reportFiles.js';
 
 // Where things are inside a backup. docs/formats.md describes it.
@@ -24,6 +25,9 @@ export const KINDS = Object.keys(MAX_PAGE_RECORDS);
 
 export const pageName = (kind, index) => `fieldslip-data/${kind}-${index + 1}.json`;
 export const storedName = (path) => `fieldslip-data/${path}`;
+
+/** The CRC-32 of what the customer signed. Unlike an entry's checksum, it reveals an edit in a repacked archive. */
+export const getContentChecksum = (signedContent) => crc32.str(JSON.stringify(signedContent)) >>> 0;
 
 const storedFiles = (paths) => [...new Set(paths.filter(Boolean))].map((path) => ({ path, name: storedName(path) }));
 

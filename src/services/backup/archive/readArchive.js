@@ -36,8 +36,7 @@ async function createNameIndex(zip) {
   return (name) => findEntries(rootDirectory + name.normalize('NFC'));
 }
 
-async function openArchive(reader) {
-  const zip = await openZip(reader);
+async function openArchive(zip) {
   const findByName = await createNameIndex(zip);
   let findPdfsByChecksum;
 
@@ -86,11 +85,12 @@ async function openArchive(reader) {
   return { manifest, readFile, forEachPage };
 }
 
-/** Opens the backup at `path`, runs `work(archive)` and closes it. All content is verified against its checksum. */
-export async function readArchive(files, path, work) {
+/** Opens the backup at `path`, runs `work(archive)` and closes it. */
+export async function readArchive({ files, path, verifyChecksums }, work) {
   const reader = await files.openReader(await files.uriOf(path));
   try {
-    return await work(await openArchive(reader));
+    const zip = await openZip(reader, { verifyChecksums });
+    return await work(await openArchive(zip));
   } finally {
     await reader.close();
   }

@@ -2,7 +2,7 @@ import { LIMITS, reportContentSchema, reportSchema, SIGNER_ROLES, WORK_TYPES } f
 import { number } from 'yup';
 import { reportFolder } from '../../reports/reportFiles.js';
 import { count, flag, id, isInside, listOf, record, text, textOrNull, timestamp } from './fields.js';
-import { listFiles } from './layout.js';
+import { getContentChecksum, listFiles } from './layout.js';
 
 const customer = record({
   id: id(),
@@ -104,11 +104,12 @@ export const RECORD_RULES = {
   tasks: (task, companyIds) => companyIds.has(task.companyId),
   reports: (report, companyIds) =>
     companyIds.has(report.companyId) &&
+    report.contentChecksum === getContentChecksum(report.document) &&
     report.images.photos.length === report.document.photos.length &&
-    areDistinct(report.lineIds) &&
     staysInFolder('reports', report, report.document.id),
   drafts: (draft, companyIds) =>
     companyIds.has(draft.companyId) &&
+    draft.contentChecksum === getContentChecksum(draft.frozenContent) &&
     areDistinct(draft.signatures.map(({ role }) => role)) &&
     Boolean(draft.frozenContent) === draft.signatures.some(({ role }) => role === 'customer') &&
     staysInFolder('drafts', draft, draft.id),

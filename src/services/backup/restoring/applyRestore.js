@@ -27,8 +27,8 @@ async function restorePages(restore) {
 }
 
 /**
- * Merges checked archives into the phone's data, a page at a time, and removes nothing. One that is cut short keeps
- * the pages that it finished, and restoring again adds the rest.
+ * Merges checked archives into the phone's data, a page at a time, and removes nothing. An interrupted restore
+ * keeps its committed pages, and restoring again adds the rest.
  * @param {{ id: string, nextNumber: number, mergeInto?: string }[]} choices what the user confirmed for each company
  */
 export async function applyRestore(core, { archives }, choices, job) {
@@ -38,7 +38,8 @@ export async function applyRestore(core, { archives }, choices, job) {
   const shared = { ...core, outcome, advance: createProgress(total, job), customerIds: new Map() };
 
   for (const { path } of archives) {
-    await readArchive(device.files, path, async (archive) => {
+    // `planRestore` has verified this private copy, and CRC-32 is the largest JavaScript cost of a restore.
+    await readArchive({ files: device.files, path, verifyChecksums: false }, async (archive) => {
       const restore = { ...shared, archive, companies: await restoreCompanies(core, archive, choices) };
       await restorePages(restore);
       await restoreSettings(restore);

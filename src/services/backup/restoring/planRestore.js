@@ -40,7 +40,7 @@ async function withMatches(tx, companies) {
 }
 
 /**
- * Checks every byte of the archives and changes nothing. Answers what they hold, and each company with the `match` on
+ * Checks every byte of the archives and changes nothing. Returns their record counts, and each company with the `match` on
  * this phone that it would merge into, whose `nextNumber` is the higher of the two.
  */
 export async function planRestore({ database, device: { files } }, paths, job) {
@@ -50,7 +50,7 @@ export async function planRestore({ database, device: { files } }, paths, job) {
 
   const archives = [];
   for (const path of paths) {
-    await readArchive(files, path, async (archive) => {
+    await readArchive({ files, path }, async (archive) => {
       const { reports, drafts } = await checkArchive(archive, advance);
       const { createdAt, part, isLastPart, companies } = archive.manifest;
       archives.push({ path, createdAt, part, isLastPart, companies, reports, drafts });

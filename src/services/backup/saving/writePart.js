@@ -1,7 +1,7 @@
 import { toTimestamp } from '@fieldslip/rules';
 import { SHARE_FOLDER } from '../../storage/createTrash.js';
 import { createArchiveWriter } from '../archive/createArchiveWriter.js';
-import { PART_BYTES } from '../archive/layout.js';
+import { getContentChecksum, PART_BYTES } from '../archive/layout.js';
 import { forEachPlainRow } from '../plainRows.js';
 import { createProgress } from '../progress.js';
 import { writeZip } from '../zip/writeZip.js';
@@ -9,7 +9,7 @@ import { createPdfNamer } from './pdfNames.js';
 import { readCompanies, readDraftRecord, readReportRecord } from './readRecords.js';
 
 const OUTGOING_FOLDER = `${SHARE_FOLDER}/backup`;
-const IDS_AT_ONCE = 200;
+const ID_BATCH_SIZE = 200;
 
 function fileNameOf({ createdAt, part, isLastPart }) {
   const suffix = part === 1 && isLastPart ? '' : `-part-${part}`;
@@ -26,12 +26,12 @@ async function readWithPdf({ database, device, pdf }, id) {
 /** Adds drafts and reports in the order that they were stored, from `after` until the part is full. */
 async function addReports(core, { archive, isFull, after, advance }) {
   const { database } = core;
-  const pdfNameOf = createPdfNamer(await database.all('SELECT id, name FROM companies'));
+  const getPdfName = createPdfNamer(await database.all('SELECT id, name FROM companies'));
   const added = { after, reports: 0, drafts: 0, unprinted: 0, lastReportId: null };
   for (;;) {
     const rows = await database.all('SELECT rowid, id, status FROM reports WHERE rowid > ? ORDER BY rowid LIMIT ?', [
       added.after,
-      IDS_AT_ONCE,
+      ID_BATCH_SIZE,
     ]);
     if (rows.length === 0) return { ...added, isLastPart: true };
     for (const { rowid, id, status } of rows) {
@@ -39,10 +39,11 @@ async function addReports(core, { archive, isFull, after, advance }) {
       const draft = status === 'draft' && (await database.snapshot((tx) => readDraftRecord(tx, id)));
       const report = !draft && (await readWithPdf(core, id));
       if (draft) {
-        await archive.add('drafts', draft);
+        await archive.add('drafts', { ...draft, contentChecksum: getContentChecksum(draft.frozenContent) });
         added.drafts += 1;
       } else if (report) {
-        await archive.add('reports', { ...report, pdfName: pdfNameOf(report) });
+        const contentChecksum = getContentChecksum(report.document);
+        await archive.add('reports', { ...report, contentChecksum, pdfName: getPdfName(report) });
         added.reports += 1;
         added.unprinted += Number(!report.pdfPath);
         added.lastReportId = id;

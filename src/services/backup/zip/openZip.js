@@ -28,8 +28,8 @@ function inflateData(compressed, size) {
   return bytes.subarray(0, length);
 }
 
-/** Opens the zip behind a reader of `device.files`. */
-export async function openZip(reader) {
+/** Opens the zip behind a reader of `device.files`. Disable `verifyChecksums` only for a file that was just verified. */
+export async function openZip(reader, { verifyChecksums = true } = {}) {
   if (reader.size > MAX_ARCHIVE_BYTES) throw new ArchiveError('oversized');
   const source = {
     size: reader.size,
@@ -50,7 +50,8 @@ export async function openZip(reader) {
 
     const data = await source.read(offset + localHeader.length + header.nameLength + header.extraLength, packedSize);
     const bytes = method === DEFLATED ? inflateData(data, size) : data;
-    if (bytes.length !== size || crc32.buf(bytes) >>> 0 !== checksum) throw new ArchiveError('damaged');
+    if (bytes.length !== size) throw new ArchiveError('damaged');
+    if (verifyChecksums && crc32.buf(bytes) >>> 0 !== checksum) throw new ArchiveError('damaged');
     return bytes;
   }
 

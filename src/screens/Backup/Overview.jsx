@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import Button from '../../components/atoms/Button.jsx';
 import QuietText from '../../components/atoms/QuietText.jsx';
+import EmptyState from '../../components/molecules/EmptyState.jsx';
 import LoadState from '../../components/molecules/LoadState.jsx';
 import SectionCard from '../../components/molecules/SectionCard.jsx';
 import useFacts from '../../hooks/backup/useFacts.js';
@@ -11,7 +12,7 @@ import Screen from '../Screen.jsx';
 import FailureNotice from './FailureNotice.jsx';
 import OnlyHereNotice from './OnlyHereNotice.jsx';
 
-/** On a phone that holds nothing yet, restoring takes the main action's place. */
+/** The main action is Back up, or Restore while the phone has no data. */
 export default function Overview({ saving, restoring: { pick }, failure }) {
   const { t } = useTranslation();
   const { lastBackupAt } = useSettings();
@@ -33,21 +34,29 @@ export default function Overview({ saving, restoring: { pick }, failure }) {
     <Screen title={t('settings.backup.title')} footer={facts.data && (hasData ? backUpButton : pickButton)}>
       <LoadState query={facts}>
         {failure && <FailureNotice {...failure} />}
-        {hasData && (
-          <SectionCard title={t('backup.save.title')} icon="archive-outline">
-            <Text variant="bodyLarge">
-              {lastBackupAt
-                ? t('settings.backup.last', { day: formatDayAndClock(lastBackupAt) })
-                : t('settings.backup.never')}
-            </Text>
-            <OnlyHereNotice facts={facts.data} />
-            <QuietText>{t('backup.save.text')}</QuietText>
-          </SectionCard>
+        {hasData ? (
+          <>
+            <SectionCard title={t('backup.save.title')} icon="archive-outline">
+              <Text variant="bodyLarge">
+                {lastBackupAt
+                  ? t('settings.backup.last', { day: formatDayAndClock(lastBackupAt) })
+                  : t('settings.backup.never')}
+              </Text>
+              <OnlyHereNotice facts={facts.data} />
+              <QuietText>{t('backup.save.text')}</QuietText>
+            </SectionCard>
+            <SectionCard title={t('backup.restore.title')} icon="backup-restore">
+              <QuietText>{t('backup.restore.text')}</QuietText>
+              {pickButton}
+            </SectionCard>
+          </>
+        ) : (
+          <EmptyState
+            icon="backup-restore"
+            title={t('backup.restore.emptyTitle')}
+            text={t('backup.restore.emptyText')}
+          />
         )}
-        <SectionCard title={t('backup.restore.title')} icon="backup-restore">
-          <QuietText>{t('backup.restore.text')}</QuietText>
-          {hasData && pickButton}
-        </SectionCard>
       </LoadState>
     </Screen>
   );

@@ -22,9 +22,6 @@ export default function RestoreOutcome({ outcome }) {
       <SectionCard>
         <Figures values={{ reportsAdded: reports, draftsAdded: drafts, alreadyHere }} />
       </SectionCard>
-      {clashes > 0 && <Notice tone="warning">{t('backup.outcome.clashes', { total: clashes })}</Notice>}
-      {missingPdfs > 0 && <Notice>{t('backup.outcome.missingPdfs', { count: missingPdfs })}</Notice>}
-      {drafts > 0 && <Notice>{t('backup.outcome.drafts')}</Notice>}
       {companiesToRescan.length > 0 && (
         <Notice
           icon="qrcode-scan"
@@ -34,6 +31,9 @@ export default function RestoreOutcome({ outcome }) {
           {t('backup.outcome.rescanText', { names: companiesToRescan.join(', ') })}
         </Notice>
       )}
+      {clashes > 0 && <Notice tone="warning">{t('backup.outcome.clashes', { total: clashes })}</Notice>}
+      {missingPdfs > 0 && <Notice>{t('backup.outcome.missingPdfs', { count: missingPdfs })}</Notice>}
+      {drafts > 0 && <Notice>{t('backup.outcome.drafts')}</Notice>}
     </Screen>
   );
 }

@@ -4,6 +4,5 @@ import { PREVIEW_PORT } from '../host/ports.js';
 
 await runExpo(['start', '--web', '--localhost', '--port', PREVIEW_PORT], {
   cwd: DEV_DIR,
-  // Lazy bundling is off, because an offline page cannot fetch further chunks.
-  env: { EXPO_PUBLIC_API_URL: process.env.API_URL, EXPO_NO_METRO_LAZY: '1' },
+  env: { EXPO_PUBLIC_API_URL: process.env.API_URL },
 });

@@ -21,7 +21,9 @@ async function gatherImages(device, draft) {
 
 /** A signed report is immutable, so one that lacked an image could never be printed or uploaded. */
 async function requireFiles({ files }, paths) {
-  const results = await Promise.all(paths.map((path) => files.exists(path)));
+  // A power cut can leave a recently written file empty.
+  const hasContent = async (path) => (await files.exists(path)) && (await files.size(path)) > 0;
+  const results = await Promise.all(paths.map(hasContent));
   if (results.includes(false)) throw new AppError('errors.draftFileMissing');
 }
 

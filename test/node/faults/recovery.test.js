@@ -42,6 +42,12 @@ test('Finalize refuses a draft whose image file is missing', async () => {
   await assert.rejects(phone.signing.finalize(draftId), { code: 'errors.draftFileMissing' });
 });
 
+test('Finalize refuses a draft whose image file is empty', async () => {
+  const { phone, draftId, photo } = await createSignedDraft();
+  await phone.device.files.write(photo.path, new Uint8Array(0));
+  await assert.rejects(phone.signing.finalize(draftId), { code: 'errors.draftFileMissing' });
+});
+
 test('all data can be deleted on a full disk', () =>
   withPopulatedApp(async ({ phone, injector }) => {
     injector.arm(FULL_DISK);

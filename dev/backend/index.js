@@ -14,11 +14,14 @@ const MODES = {
   html: () => ({ status: 200, html: '<!doctype html><title>Sign in to this network</title>' }),
 };
 
-const toAxiosResponse = ({ status, body, html, bytes }) => ({
-  status,
-  headers: { 'content-type': html === undefined ? 'application/json' : 'text/html' },
-  data: html ?? bytes ?? JSON.stringify(body) ?? '',
-});
+function toAxiosResponse({ status, body, html, bytes }, responseType) {
+  const content = Buffer.from(html ?? bytes ?? JSON.stringify(body) ?? '');
+  return {
+    status,
+    headers: { 'content-type': html === undefined ? 'application/json' : 'text/html' },
+    data: responseType === 'arraybuffer' ? content : content.toString(),
+  };
+}
 
 const rejectOnAbort = (promise, signal) =>
   new Promise((resolve, reject) => {
@@ -51,11 +54,11 @@ export function createMemoryBackend() {
         return typeof mode === 'string' ? MODES[mode](handleRequest) : mode;
       }
 
-      async function adapter({ method, url, headers, data, timeout, signal }) {
+      async function adapter({ method, url, headers, data, timeout, signal, responseType }) {
         const { origin, pathname: path } = new URL(url, API_URL);
         const request = { method, origin, path, headers, data, timeout, signal };
         connection.requests.push(request);
-        return toAxiosResponse(await rejectOnAbort(getResponse(request), signal));
+        return toAxiosResponse(await rejectOnAbort(getResponse(request), signal), responseType);
       }
 
       return Object.assign(connection, { backend: createBackend({ apiUrl: API_URL, adapter }) });

@@ -1,4 +1,4 @@
-import { longText, shortText, WORK_TYPES } from '@fieldslip/rules';
+import { isTimestamp, LIMITS, longText, shortText, WORK_TYPES } from '@fieldslip/rules';
 import { array, boolean, object, string } from 'yup';
 
 const textOrNull = () =>
@@ -15,7 +15,7 @@ const listOf = (fields) =>
 export const rosterSchema = listOf({
   fullName: shortText().required(),
   isSelf: boolean().default(false),
-  prefix: textOrNull(),
+  prefix: textOrNull().max(LIMITS.prefix),
 });
 
 export const tasksSchema = listOf({
@@ -25,10 +25,7 @@ export const tasksSchema = listOf({
   phone: textOrNull(),
   workType: textOrNull().transform((value) => (WORK_TYPES.includes(value) ? value : null)),
   caseId: textOrNull(),
-  dueAt: string()
-    .required()
-    .matches(/^\d{4}-\d\d-\d\dT/)
-    .test((dueAt) => !Number.isNaN(Date.parse(dueAt))),
+  dueAt: string().required().test(isTimestamp),
   notes: longText().ensure(),
   status: string().required().oneOf(['open', 'done']),
 });

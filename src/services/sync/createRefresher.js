@@ -12,8 +12,12 @@ async function storeRoster(tx, companyId, roster) {
     'technicians',
     roster.map(({ id, fullName, isSelf }) => ({ companyId, id, fullName, isSelf })),
   );
+}
+
+async function storeGrantedPrefix(database, companyId, roster) {
   const prefix = roster.find(({ isSelf }) => isSelf)?.prefix;
-  if (prefix) await tx.update('companies', companyId, { prefix, grantedPrefix: prefix });
+  if (!prefix) return;
+  await database.run('UPDATE companies SET prefix = ?1, grantedPrefix = ?1 WHERE id = ?2', [prefix, companyId]);
 }
 
 /** Fetches rosters and tasks. A failure leaves the stored copy, and is noted on the company for Home's hint. */
@@ -31,6 +35,8 @@ export function createRefresher(core, { signal }) {
   async function fetchRoster(company) {
     const installationId = await installationIdOf(core, company);
     const roster = await backend.technicians.list({ ...company, installationId }, { signal });
+    // The prefix belongs to this installation, even if the token was replaced or removed during the request.
+    await storeGrantedPrefix(database, company.id, roster);
     await whileLinked(company, (tx) => storeRoster(tx, company.id, roster));
   }
 

@@ -4,8 +4,7 @@ import { readCompany } from '../companies/companyRows.js';
 const needsRescan = ({ hasPortal, portalEnabled, portalToken, refreshProblem }) =>
   portalToken ? refreshProblem === 'unauthorized' : Boolean(hasPortal || portalEnabled);
 
-// A refusal that came back from a backup has no row, and waits for a rescan like everything else there.
-const errorOf = (row) => new BackendError(row?.problem ?? 'unauthorized', { reason: row?.reason });
+const toBackendError = ({ problem, reason }) => new BackendError(problem, { reason });
 
 /** Returns a company's unsent counts and the error that blocks them, or null when `companyId` does not exist. */
 export async function companyStatus(tx, companyId) {
@@ -28,7 +27,7 @@ export async function companyStatus(tx, companyId) {
     hasPortal: Boolean(company.hasPortal),
     uploads: company.portalEnabled,
     needsRescan: needsRescan(company) || refusal?.problem === 'unauthorized',
-    refusal: refusal && errorOf(refusal),
+    refusal: refusal && toBackendError(refusal),
     refreshProblem: company.refreshProblem,
     refreshedAt: company.refreshedAt,
   };
@@ -44,7 +43,7 @@ export async function reportStatus(tx, reportId) {
     `SELECT problem, reason FROM delivery_failures WHERE companyId = ? AND kind = 'report' AND itemId = ?`,
     [companyId, reportId],
   );
-  const refusal = uploadState === 'failed' ? errorOf(failure) : null;
+  const refusal = uploadState === 'failed' ? toBackendError(failure) : null;
   return {
     companyId,
     uploadState,

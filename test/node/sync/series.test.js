@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LIMITS } from '@fieldslip/rules';
 import { MINUTE_MS, startLinkedPhone, startUnlinkedPhone } from '../../support/linkedPhone.js';
 
 /** An unlinked phone whose code's own prefix, A1-, is already held by another installation. */
@@ -42,12 +43,31 @@ test('a failed first roster request is retried with backoff', async (t) => {
   assert.equal(await phone.getNextNumber(companyId), 'A2-1');
 });
 
+test('a prefix that arrives after the company was removed is stored', async (t) => {
+  const { phone, code, deferResponse } = await startSecondPhone(t);
+  await phone.setConnected(false);
+  const companyId = await phone.scanCode(code);
+  const { releaseResponse } = await deferResponse('/technicians', () => phone.device.network.setConnected(true));
+  await phone.companies.remove(companyId);
+  await phone.waitForIdle(releaseResponse());
+  await phone.companies.restore(companyId);
+  assert.equal(await phone.getNextNumber(companyId), 'A2-1');
+});
+
 test('a roster without a prefix keeps the granted prefix', async (t) => {
   const { phone, code, setRouteMode } = await startSecondPhone(t);
   const companyId = await phone.scanCode(code);
   setRouteMode('/technicians', { status: 200, body: [] });
   await phone.scanCode(code);
   assert.equal(await phone.getNextNumber(companyId), 'A2-1');
+});
+
+test('a roster whose prefix exceeds LIMITS.prefix is rejected', async (t) => {
+  const { phone, companyId, setRouteMode } = await startLinkedPhone(t);
+  const row = { id: 'self', fullName: 'Νίκος Δοκιμής', isSelf: true, prefix: 'A'.repeat(LIMITS.prefix + 1) };
+  setRouteMode('/technicians', { status: 200, body: [row] });
+  await phone.pullToRefresh();
+  assert.equal(await phone.getNextNumber(companyId), 'A1-1');
 });
 
 test('a database restored by iOS without AsyncStorage gets a new prefix', async (t) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startLinkedPhone } from '../../support/linkedPhone.js';
+import { backUp, restore } from '../../support/backup.js';
+import { startLinkedPhone, startSyncingPhone } from '../../support/linkedPhone.js';
 
 /** Finalizes a report while the connection is in `mode`, then makes the connection succeed again. */
 async function finalizeInMode(t, mode) {
@@ -51,6 +52,14 @@ test('Retry uploads a failed report and clears its error', async (t) => {
   await phone.waitForIdle(phone.sync.send(report.id));
   assert.equal(await phone.getUploadState(report), 'done');
   assert.equal((await phone.sync.companyStatus(companyId)).refusal, null);
+});
+
+test('a failed report restored from a backup is uploaded by a phone that is already linked', async (t) => {
+  const { phone, connection, code, report } = await finalizeInMode(t, 400);
+  const newPhone = await startSyncingPhone(t, { backend: connection.backend });
+  await newPhone.scanCode(code);
+  await newPhone.waitForIdle(restore(newPhone, await backUp(phone)));
+  assert.equal(await newPhone.getUploadState(report), 'done');
 });
 
 test('a company needs a rescan when any of its failed uploads got a 401', async (t) => {

@@ -18,9 +18,8 @@ export default async function startPhone() {
 
   await controls.notifications.resume();
   const backend = createBackend({ apiUrl });
-  // For the demo panel, browser tests and benchmarks.
+  // For browser tests and benchmarks.
   window.preview = { device, backend, ...controls };
-  window.dispatchEvent(new Event('preview'));
 
   registerRootComponent(() => createElement(App, { device, backend }));
 }

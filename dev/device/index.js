@@ -5,6 +5,7 @@ import documents from '../../src/services/device/documents.js';
 import images from '../../src/services/device/images.js';
 import network from '../../src/services/device/network.js';
 import { dictation, microphone } from './dictation.js';
+import display from './display.js';
 import files from './files.js';
 import links from './links.js';
 import orientation from './orientation.js';
@@ -24,6 +25,7 @@ export const device = {
   network,
 
   dictation,
+  display,
   files,
   links,
   orientation,

@@ -2,6 +2,7 @@ import appState from './appState.js';
 import barcodes from './barcodes.js';
 import basics from './basics.js';
 import dictation from './dictation.js';
+import display from './display.js';
 import documents from './documents.js';
 import files from './files.js';
 import images from './images.js';
@@ -23,6 +24,7 @@ export const device = {
   appState,
   barcodes,
   dictation,
+  display,
   documents,
   files,
   images,

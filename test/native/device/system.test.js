@@ -1,12 +1,19 @@
 import * as NetInfo from '@react-native-community/netinfo';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as ScreenOrientation from 'expo-screen-orientation';
 import { AppState, Linking } from 'react-native';
 import appState from '../../../src/services/device/appState.js';
+import display from '../../../src/services/device/display.js';
 import links from '../../../src/services/device/links.js';
 import network from '../../../src/services/device/network.js';
 import orientation from '../../../src/services/device/orientation.js';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-screen-orientation');
 
 describe('network', () => {
@@ -86,6 +93,19 @@ describe('orientation', () => {
     expect(getLastCallOrder(ScreenOrientation.lockAsync)).toBeGreaterThan(
       getLastCallOrder(ScreenOrientation.unlockAsync),
     );
+  });
+});
+
+describe('display', () => {
+  test('releasing one keepAwake call leaves another active', () => {
+    const releaseFirst = display.keepAwake();
+    display.keepAwake();
+
+    releaseFirst();
+
+    const [[firstTag], [secondTag]] = activateKeepAwakeAsync.mock.calls;
+    expect(secondTag).not.toBe(firstTag);
+    expect(deactivateKeepAwake.mock.calls).toEqual([[firstTag]]);
   });
 });
 

@@ -5,85 +5,89 @@ import { SHARE_FOLDER } from '../storage/createTrash.js';
 import createKeptPdfs from './keptPdfs.js';
 import createPrintQueue from './printQueue.js';
 import readPictures from './readPictures.js';
-import reportHtml from './reportHtml.js';
+import renderReportHtml from './reportHtml.js';
 
-const explainedAs = (code) => (cause) => {
+const rethrowAs = (code) => (cause) => {
   throw cause instanceof AppError ? cause : new AppError(code, { cause });
 };
 
-// The recipient sees this name. The folder keeps equal names apart while another app still reads one.
-const sharePath = ({ id, customer }, label) =>
+// The recipient sees the file name. One directory per report prevents a collision while another app reads the file.
+const getSharePath = ({ id, customer }, label) =>
   `${SHARE_FOLDER}/${id}/${[label, customer.name].filter(Boolean).map(fileNamePart).join(' ')}.pdf`;
 
 /** Makes, keeps and shares PDFs. A signed report's PDF comes from its frozen document alone. */
 export default function createPdf(core) {
   const { device, reports, signing } = core;
   const { files, printer, sharing } = device;
-  const printInTurn = createPrintQueue(device);
+  const enqueuePrint = createPrintQueue(device);
   const kept = createKeptPdfs(core);
-  const underWay = new Map();
+  const pendingPaths = new Map();
 
-  const htmlOf = async ({ document, images }) =>
-    reportHtml(document, await readPictures(files, images), { pageMargin: printer.cssPageMargin });
+  const renderHtml = async ({ document, images }) =>
+    renderReportHtml(document, await readPictures(files, images), { pageMargin: printer.cssPageMargin });
 
-  /** Hands a report's temporary PDF to `take`, and leaves none behind whatever that does. */
-  async function print(report, take) {
-    const uri = await printInTurn(await htmlOf(report));
+  /** Prints `html` to a temporary file and calls `storeFile(uri)`. The temporary file is always deleted. */
+  async function printHtml(html, storeFile) {
+    const uri = await enqueuePrint(html);
     try {
-      return await take(uri);
+      return await storeFile(uri);
     } finally {
       await files.discard(uri);
     }
   }
 
-  async function signedReport(reportId) {
+  async function getSignedReport(reportId) {
     const report = await reports.get(reportId);
     if (!report) throw new AppError('errors.reportGone');
     return report;
   }
 
-  const findOrPrint = async (reportId) =>
-    (await kept.find(reportId)) ?? print(await signedReport(reportId), (uri) => kept.keep(reportId, uri));
+  const renderSignedHtml = async (reportId) => renderHtml(await getSignedReport(reportId));
 
-  /** The path of a signed report's PDF, printed now if there is none. Callers at the same time share one print. */
-  function ensure(reportId) {
-    if (!underWay.has(reportId)) {
-      const printing = findOrPrint(reportId)
-        .catch(explainedAs('pdf.printFailed'))
-        .finally(() => underWay.delete(reportId));
-      underWay.set(reportId, printing);
+  const findOrPrint = async (reportId, getHtml) =>
+    (await kept.find(reportId)) ?? printHtml(await getHtml(), (uri) => kept.keep(reportId, uri));
+
+  /** Resolves to the stored PDF's path, printing `getHtml()` if there is none. Concurrent callers share one print. */
+  function ensurePdf(reportId, getHtml = () => renderSignedHtml(reportId)) {
+    if (!pendingPaths.has(reportId)) {
+      const pendingPath = findOrPrint(reportId, getHtml)
+        .catch(rethrowAs('pdf.printFailed'))
+        .finally(() => pendingPaths.delete(reportId));
+      pendingPaths.set(reportId, pendingPath);
     }
-    return underWay.get(reportId);
+    return pendingPaths.get(reportId);
   }
 
   const openShareSheet = (path) =>
     sharing
       .share(path, { mimeType: 'application/pdf', title: path.split('/').at(-1) })
-      .catch(explainedAs('pdf.shareFailed'));
+      .catch(rethrowAs('pdf.shareFailed'));
 
   return {
-    ensure,
+    ensure: (reportId) => ensurePdf(reportId),
 
-    /** What the device's viewer shows: the file, and the same page as HTML for a phone that cannot show a PDF. */
+    /** Resolves to the PDF's `uri` and its source `html`, which Android displays because its WebView has no PDF support. */
     async preview(reportId) {
-      const uri = await files.uriOf(await ensure(reportId));
-      return { uri, html: await htmlOf(await signedReport(reportId)) };
+      const html = await renderSignedHtml(reportId);
+      const path = await ensurePdf(reportId, () => html);
+      return { uri: await files.uriOf(path), html };
     },
 
     async share(reportId) {
-      const path = await ensure(reportId);
-      const { document } = await signedReport(reportId);
-      const copy = sharePath(document, document.number);
-      await files.copy(path, copy).catch(explainedAs('pdf.shareFailed'));
+      const path = await ensurePdf(reportId);
+      const { document } = await getSignedReport(reportId);
+      const copy = getSharePath(document, document.number);
+      await files.copy(path, copy).catch(rethrowAs('pdf.shareFailed'));
       await openShareSheet(copy);
     },
 
     /** Shares a draft as it stands, marked as unsigned even if someone has already signed it. */
     async shareDraft(draftId) {
       const { content, images } = await signing.review(draftId);
-      const path = sharePath(content, i18n.t('pdf.draft.fileName', { lng: content.language }));
+      const path = getSharePath(content, i18n.t('pdf.draft.fileName', { lng: content.language }));
       const draft = { document: content, images: { ...images, signatures: {} } };
-      await print(draft, (uri) => files.adopt(uri, path)).catch(explainedAs('pdf.printFailed'));
+      const html = await renderHtml(draft).catch(rethrowAs('pdf.printFailed'));
+      await printHtml(html, (uri) => files.adopt(uri, path)).catch(rethrowAs('pdf.printFailed'));
       await openShareSheet(path);
     },
   };

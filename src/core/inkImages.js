@@ -1,41 +1,44 @@
 import { ImageFormat, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 import AppError from '../helpers/AppError.js';
-import { smoothPath, trimStrokes } from '../helpers/strokes.js';
+import { buildSvgPath, trimStrokes } from '../helpers/strokes.js';
 
-// About 250 dpi and a 0.4 mm line in the PDF, whatever the size of the pad.
-const SIGNATURE = { box: { width: 640, height: 200 }, penWidth: 4 };
-// High, because the picture is compressed once more for printing.
+// At least 250 dpi and a line of about 0.4 mm in the PDF, for any pad size.
+const SIGNATURE_FORMAT = { box: { width: 640, height: 200 }, penWidth: 4 };
+// High, because the image is compressed again for printing.
 const MARKED_PHOTO_QUALITY = 85;
 
-/** Draws away from the screen, so the picture depends on no view's size or state. */
-function encode({ width, height, strokes, background }, ...encoding) {
+export const createSkiaPath = (points) => Skia.Path.MakeFromSVGString(buildSvgPath(points));
+
+/** Draws on an offscreen raster surface, so the result is independent of any view's size or state. */
+function renderImage({ width, height, strokes, background }, { format, quality }) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   if (background) canvas.drawImage(background, 0, 0);
 
-  const pen = Skia.Paint();
-  pen.setStyle(PaintStyle.Stroke);
-  pen.setStrokeCap(StrokeCap.Round);
-  pen.setStrokeJoin(StrokeJoin.Round);
+  const paint = Skia.Paint();
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
   for (const stroke of strokes) {
-    pen.setColor(Skia.Color(stroke.color));
-    pen.setStrokeWidth(stroke.width);
-    canvas.drawPath(Skia.Path.MakeFromSVGString(smoothPath(stroke.points)), pen);
+    paint.setColor(Skia.Color(stroke.color));
+    paint.setStrokeWidth(stroke.width);
+    canvas.drawPath(createSkiaPath(stroke.points), paint);
   }
 
-  const picture = surface.makeImageSnapshot();
-  const bytes = picture.encodeToBytes(...encoding);
-  [picture, surface, background].forEach((pixels) => pixels?.dispose());
+  const snapshot = surface.makeImageSnapshot();
+  const bytes = snapshot.encodeToBytes(format, quality);
+  [snapshot, surface, background].forEach((resource) => resource?.dispose());
   return bytes;
 }
 
-/** A signature as a PNG trimmed to its ink, on a transparent ground. */
-export const signaturePng = (strokes) => encode(trimStrokes(strokes, SIGNATURE), ImageFormat.PNG);
+/** Returns the bytes of a transparent PNG, cropped to `strokes`. */
+export const renderSignaturePng = (strokes) =>
+  renderImage(trimStrokes(strokes, SIGNATURE_FORMAT), { format: ImageFormat.PNG });
 
-/** A photo, given in base64, as a JPEG with the marks burnt in. Marks are measured in the photo's pixels. */
-export function markedJpeg(photo, marks) {
-  const background = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(photo));
+/** Returns the bytes of a JPEG with `marks` drawn over `photoBase64`. Mark coordinates are photo pixels. */
+export function renderMarkedJpeg(photoBase64, marks) {
+  const background = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(photoBase64));
   if (!background) throw new AppError('errors.unreadableImage');
-  const size = { width: background.width(), height: background.height() };
-  return encode({ ...size, background, strokes: marks }, ImageFormat.JPEG, MARKED_PHOTO_QUALITY);
+  const scene = { width: background.width(), height: background.height(), background, strokes: marks };
+  return renderImage(scene, { format: ImageFormat.JPEG, quality: MARKED_PHOTO_QUALITY });
 }

@@ -4,22 +4,22 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { radius, spacing, themes } from '../../core/theme.js';
 import scaleToFit from '../../helpers/scaleToFit.js';
-import { boundsOf } from '../../helpers/strokes.js';
+import { getBounds } from '../../helpers/strokes.js';
 import layout from '../../styles/layout.js';
 import MeasuredView from '../atoms/MeasuredView.jsx';
 import InkCanvas from '../molecules/InkCanvas.jsx';
 
 const PEN_WIDTH = 3;
-// The pad is white paper at night too.
+// The pad is white in dark mode too.
 const DANGER_ON_PAPER = themes.light.colors.danger;
 
-/** Below 1 only when the pad has turned or shrunk since the strokes were made. */
-function scaleToShow(strokes, size) {
-  const { right, bottom } = boundsOf(strokes);
+/** Less than 1 only if the pad was rotated or resized after `strokes` were drawn. */
+function getDisplayScale(strokes, size) {
+  const { right, bottom } = getBounds(strokes);
   return Math.min(1, scaleToFit({ width: right, height: bottom }, size));
 }
 
-/** Fills the room it is given. An `error` takes the hint's place, so the pad never moves under the finger. */
+/** Fills its parent. `error` replaces the hint, so the layout never shifts during a stroke. */
 export default function SignaturePad({ strokes, error, onStroke }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -41,7 +41,7 @@ export default function SignaturePad({ strokes, error, onStroke }) {
         {(size) => (
           <InkCanvas
             size={size}
-            scale={scaleToShow(strokes, size)}
+            scale={getDisplayScale(strokes, size)}
             strokes={strokes}
             pen={pen}
             label={t('signing.signature.pad')}

@@ -1,14 +1,14 @@
-import { markedJpeg } from '../../core/inkImages.js';
+import { renderMarkedJpeg } from '../../core/inkImages.js';
 import useAction from '../useAction.js';
 import useStrokes from './useStrokes.js';
 
-/** A photo's marks. Saving burns them all into a copy of the unmarked original, so each can still be undone later. */
+/** Holds a photo's marks. `save` draws all of them on a copy of the unmarked original, so each can be undone later. */
 export default function useMarks(draftId, photo, onSaved) {
   const ink = useStrokes(photo.marks);
 
   const { run, busy } = useAction(async ({ device, photos }) => {
     const marks = ink.strokes;
-    const jpeg = ink.isEmpty ? null : markedJpeg(await device.files.readBase64(photo.originalPath), marks);
+    const jpeg = ink.isEmpty ? null : renderMarkedJpeg(await device.files.readBase64(photo.originalPath), marks);
     onSaved(await photos.withMarks(draftId, photo, { marks, jpeg }));
   });
 

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { object } from 'yup';
-import { signaturePng } from '../../core/inkImages.js';
+import { renderSignaturePng } from '../../core/inkImages.js';
 import { hasRealStroke } from '../../helpers/strokes.js';
 import { signerNameSchema } from '../../services/reports/createSigning.js';
 import useAction from '../useAction.js';
@@ -10,7 +10,7 @@ import useStrokes from './useStrokes.js';
 
 const signerSchema = object({ signerName: signerNameSchema });
 
-const KEEPERS = {
+const SAVE_BY_ROLE = {
   customer: ({ signing }, { draftId, ...signature }) => signing.signAsCustomer(draftId, signature),
   technician: ({ signing }, { draftId, png }) => signing.signAsTechnician(draftId, { png }),
   default: ({ settings }, { png }) => settings.setSignature(png),
@@ -21,10 +21,10 @@ async function readContext({ drafts, suggestions }, draftId) {
   return { companyName, lastSigner: await suggestions.lastSigner(companyId, form) };
 }
 
-/** A signature in the making: its ink, the customer's name, and what is wrong with either once Save was tried. */
+/** Holds the signature's strokes and the signer's name. `save` validates both, then stores the signature for `role`. */
 export default function useSignatureForm({ role, draftId, editCount }) {
   const ink = useStrokes();
-  const [refusedStrokes, setRefusedStrokes] = useState(null);
+  const [rejectedStrokes, setRejectedStrokes] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   const { data: context } = useServiceQuery(
     ['signatureContext', draftId],
@@ -35,21 +35,21 @@ export default function useSignatureForm({ role, draftId, editCount }) {
     },
   );
 
-  const keep = useAction(async (services, { signerName }) => {
+  const submit = useAction(async (services, { signerName }) => {
     if (!hasRealStroke(ink.strokes)) return;
-    await KEEPERS[role](services, { draftId, editCount, signerName, png: signaturePng(ink.strokes) });
+    await SAVE_BY_ROLE[role](services, { draftId, editCount, signerName, png: renderSignaturePng(ink.strokes) });
     setIsSaved(true);
   });
   const signer = useFormik({
     initialValues: { signerName: '' },
     validationSchema: role === 'customer' ? signerSchema : undefined,
-    onSubmit: keep.run,
+    onSubmit: submit.run,
   });
 
   function save() {
-    if (!hasRealStroke(ink.strokes)) setRefusedStrokes(ink.strokes);
+    if (!hasRealStroke(ink.strokes)) setRejectedStrokes(ink.strokes);
     return signer.submitForm();
   }
 
-  return { ...context, ink, isInkRefused: refusedStrokes === ink.strokes, signer, save, busy: keep.busy, isSaved };
+  return { ...context, ink, isInkRejected: rejectedStrokes === ink.strokes, signer, save, busy: submit.busy, isSaved };
 }

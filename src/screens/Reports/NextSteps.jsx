@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/atoms/Button.jsx';
 import ConfirmDialog from '../../components/molecules/ConfirmDialog.jsx';
 import useOpenDraft from '../../hooks/useOpenDraft.js';
@@ -9,32 +9,36 @@ import layout from '../../styles/layout.js';
 /** The two drafts that a signed report can lead to: the case's next visit, and a correction. */
 export default function NextSteps({ report: { id, number, isReplaced } }) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const start = useOpenDraft((drafts, options) => drafts.continueFrom(id, options));
 
-  function correct() {
-    setIsAsking(false);
+  function startCorrection() {
+    setIsConfirming(false);
     start.run({ correction: true });
   }
 
   return (
-    <View style={layout.row}>
-      <Button kind="outlined" onPress={() => start.run()} style={layout.fill}>
+    <View style={layout.wrap}>
+      <Button kind="outlined" onPress={() => start.run()} style={styles.button}>
         {t('report.continue', { number })}
       </Button>
       {!isReplaced && (
-        <Button kind="outlined" onPress={() => setIsAsking(true)}>
+        <Button kind="outlined" onPress={() => setIsConfirming(true)} style={styles.button}>
           {t('report.correct')}
         </Button>
       )}
       <ConfirmDialog
-        visible={isAsking}
+        visible={isConfirming}
         title={t('report.correctTitle', { number })}
         text={t('report.correctText', { number })}
         confirmLabel={t('report.correctConfirm')}
-        onConfirm={correct}
-        onDismiss={() => setIsAsking(false)}
+        onConfirm={startCorrection}
+        onDismiss={() => setIsConfirming(false)}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/atoms/Button.jsx';
 import Card from '../../components/atoms/Card.jsx';
 import EmptyState from '../../components/molecules/EmptyState.jsx';
 import LinkRow from '../../components/molecules/LinkRow.jsx';
 import LoadState from '../../components/molecules/LoadState.jsx';
+import SidePanel from '../../components/molecules/SidePanel.jsx';
 import { spacing } from '../../core/theme.js';
 import useReportPdf from '../../hooks/reports/useReportPdf.js';
+import useIsLandscapePhone from '../../hooks/useIsLandscapePhone.js';
 import useServiceQuery from '../../hooks/useServiceQuery.js';
+import layout from '../../styles/layout.js';
 import Screen from '../Screen.jsx';
 import { UploadStatus } from '../Setup/index.js';
 import NextSteps from './NextSteps.jsx';
@@ -17,6 +20,7 @@ import ReportNotices from './ReportNotices.jsx';
 export default function ReportScreen({ navigation, route }) {
   const { reportId } = route.params;
   const { t } = useTranslation();
+  const isLandscape = useIsLandscapePhone();
   const query = useServiceQuery(['report', reportId], ({ reports }) => reports.get(reportId));
   const { preview, share } = useReportPdf(reportId);
   const report = query.data;
@@ -32,34 +36,59 @@ export default function ReportScreen({ navigation, route }) {
   }
 
   const { number, customerId, document } = report;
-  const footer = (
+  const summary = (
+    <>
+      <ReportNotices report={report} />
+      <Card>
+        <LinkRow
+          icon="account-outline"
+          title={document.customer.name}
+          onPress={() => navigation.navigate('Customer', { customerId })}
+        />
+      </Card>
+    </>
+  );
+  const secondaryActions = (
     <>
       <UploadStatus reportId={reportId} />
       <NextSteps report={report} />
-      <Button kind="main" icon="share-variant" loading={share.busy} onPress={() => share.run()}>
-        {t('report.share')}
-      </Button>
+    </>
+  );
+  const shareButton = (
+    <Button kind="main" icon="share-variant" loading={share.busy} onPress={() => share.run()}>
+      {t('report.share')}
+    </Button>
+  );
+  const footer = !isLandscape && (
+    <>
+      {secondaryActions}
+      {shareButton}
     </>
   );
 
   return (
     <Screen title={t('report.title', { number })} subtitle={document.company.name} footer={footer} scroll={false}>
-      <ScrollView style={styles.head} contentContainerStyle={styles.headContent}>
-        <ReportNotices report={report} />
-        <Card>
-          <LinkRow
-            icon="account-outline"
-            title={document.customer.name}
-            onPress={() => navigation.navigate('Customer', { customerId })}
-          />
-        </Card>
-      </ScrollView>
-      <PdfPreview preview={preview} number={number} />
+      <View style={[layout.fill, isLandscape && styles.landscape]}>
+        {isLandscape ? (
+          <SidePanel footer={shareButton}>
+            {summary}
+            {secondaryActions}
+          </SidePanel>
+        ) : (
+          <ScrollView style={styles.header} contentContainerStyle={styles.headerContent}>
+            {summary}
+          </ScrollView>
+        )}
+        <View style={layout.fill}>
+          <PdfPreview preview={preview} number={number} />
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
-  headContent: { padding: spacing.sm, gap: spacing.sm },
+  landscape: { flexDirection: 'row-reverse' },
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  headerContent: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg, gap: spacing.sm },
 });

@@ -15,6 +15,7 @@ export default function CaptionField({ initialCaption, onChange }) {
       value={caption}
       error={captionSchema.isValidSync(caption) ? undefined : t('validation.shortTextTooLong')}
       enterKeyHint="done"
+      disableFullscreenUI
       onChangeText={(text) => {
         setCaption(text);
         onChange(text);

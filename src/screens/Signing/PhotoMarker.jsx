@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -11,27 +11,35 @@ import ToastHost from '../../components/organisms/ToastHost.jsx';
 import { markColors } from '../../core/theme.js';
 import scaleToFit from '../../helpers/scaleToFit.js';
 import useMarks from '../../hooks/signing/useMarks.js';
-import PhotoModal from './PhotoModal.jsx';
+import PhotoLayout from './PhotoLayout.jsx';
 import StoredPhoto from './StoredPhoto.jsx';
 
-// Of the photo's long edge: about a millimetre in the PDF.
-const PEN_SHARE = 1 / 80;
+// Relative to the photo's long edge: about 1 mm in the PDF.
+const PEN_WIDTH_RATIO = 1 / 80;
 
-export default function PhotoMarker({ draftId, photo, onSaved, onClose }) {
+/** Draws marks on `photo`. `ref` exposes `requestClose` for Android's back button, which only the modal receives. */
+export default function PhotoMarker({ ref, draftId, photo, onSaved, onClose }) {
   const { t } = useTranslation();
   const { ink, save, busy } = useMarks(draftId, photo, onSaved);
   const [color, setColor] = useState(markColors.red);
-  const [isAsking, setIsAsking] = useState(false);
-  const penWidth = Math.max(photo.width, photo.height) * PEN_SHARE;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const penWidth = Math.max(photo.width, photo.height) * PEN_WIDTH_RATIO;
   const pen = useMemo(() => ({ color, width: penWidth }), [color, penWidth]);
+
+  function requestClose() {
+    if (busy) return;
+    if (ink.isChanged) setIsConfirming(true);
+    else onClose();
+  }
+  useImperativeHandle(ref, () => ({ requestClose }));
 
   const palette = Object.entries(markColors).map(([name, value]) => ({
     color: value,
     label: t(`signing.marks.colors.${name}`),
   }));
 
-  function renderSheet(stage) {
-    const scale = scaleToFit(photo, stage);
+  function renderCanvas(availableSize) {
+    const scale = scaleToFit(photo, availableSize);
     const size = { width: photo.width * scale, height: photo.height * scale };
     return (
       <View style={size}>
@@ -49,39 +57,39 @@ export default function PhotoMarker({ draftId, photo, onSaved, onClose }) {
   }
 
   return (
-    <PhotoModal
+    <PhotoLayout
       title={t('signing.marks.title')}
       subtitle={t('signing.marks.hint')}
       actions={[
         { icon: 'undo', label: t('common.undo'), disabled: ink.isEmpty, onPress: ink.undo },
         { icon: 'eraser', label: t('signing.marks.clear'), disabled: ink.isEmpty, onPress: ink.clear },
       ]}
-      footer={
-        <>
-          <ColorChoice label={t('signing.marks.color')} options={palette} value={color} onChange={setColor} />
-          <Button kind="main" icon="check" loading={busy} onPress={() => (ink.isChanged ? save() : onClose())}>
-            {t('common.save')}
-          </Button>
-        </>
+      tools={<ColorChoice label={t('signing.marks.color')} options={palette} value={color} onChange={setColor} />}
+      buttons={
+        <Button kind="main" icon="check" loading={busy} onPress={() => (ink.isChanged ? save() : onClose())}>
+          {t('common.save')}
+        </Button>
       }
-      onClose={() => (ink.isChanged ? setIsAsking(true) : onClose())}
+      onClose={requestClose}
     >
-      <MeasuredView style={styles.stage}>{renderSheet}</MeasuredView>
+      <MeasuredView style={styles.container}>{renderCanvas}</MeasuredView>
       <ConfirmDialog
         danger
         confirmLabel={t('common.unsaved.discard')}
-        visible={isAsking}
+        visible={isConfirming}
         title={t('common.unsaved.title')}
+        text={t('common.unsaved.text')}
+        cancelLabel={t('common.unsaved.stay')}
         onConfirm={onClose}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={() => setIsConfirming(false)}
       />
       <Portal>
         <ToastHost />
       </Portal>
-    </PhotoModal>
+    </PhotoLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

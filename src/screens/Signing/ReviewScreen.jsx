@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import Button from '../../components/atoms/Button.jsx';
 import TextField from '../../components/atoms/TextField.jsx';
@@ -22,7 +22,7 @@ export default function ReviewScreen({ navigation, route }) {
   const remarksField = useRef(null);
   const isReady = !review.error && problems?.length === 0;
 
-  async function sign() {
+  async function openSignature() {
     if (await remarks.save()) {
       Keyboard.dismiss();
       navigation.navigate('Signature', { role: 'customer', draftId, editCount });
@@ -31,11 +31,11 @@ export default function ReviewScreen({ navigation, route }) {
     }
   }
 
-  // The acceptance stands by the button, so nobody signs without having had it in view.
+  // The acceptance text is in the footer, so it is visible at every scroll position.
   const footer = isReady && (
     <>
       <Text variant="bodyMedium">{t('pdf.acceptance', { lng: content.language })}</Text>
-      <Button kind="main" icon="draw" onPress={sign}>
+      <Button kind="main" icon="draw" onPress={openSignature}>
         {t('signing.review.sign')}
       </Button>
     </>
@@ -52,7 +52,8 @@ export default function ReviewScreen({ navigation, route }) {
                 <TextField
                   ref={remarksField}
                   multiline
-                  numberOfLines={3}
+                  scrollEnabled={false}
+                  contentStyle={styles.remarks}
                   label={t('signing.review.remarks')}
                   help={t('signing.review.remarksHelp')}
                   error={remarks.error && describeError(remarks.error, t, t('signing.review.remarksNotSaved'))}
@@ -76,3 +77,7 @@ export default function ReviewScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  remarks: { minHeight: 96 },
+});

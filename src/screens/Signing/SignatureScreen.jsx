@@ -4,26 +4,26 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import MeasuredView from '../../components/atoms/MeasuredView.jsx';
 import TopBar from '../../components/organisms/TopBar.jsx';
-import useLandscape from '../../hooks/signing/useLandscape.js';
+import useLandscapeLock from '../../hooks/signing/useLandscapeLock.js';
 import useSignatureForm from '../../hooks/signing/useSignatureForm.js';
 import layout from '../../styles/layout.js';
 import LeaveGuard from '../LeaveGuard.jsx';
-import SignatureDesk from './SignatureDesk.jsx';
+import SignatureForm from './SignatureForm.jsx';
 import SignerField from './SignerField.jsx';
 
-/** Has a frame of its own, because the pad takes the whole screen and must not give way to the keyboard. */
+/** Does not use `Screen`, because the pad must not resize when the keyboard opens. */
 export default function SignatureScreen({ navigation, route }) {
   const { role } = route.params;
   const { t } = useTranslation();
-  const { companyName, lastSigner, ink, isInkRefused, signer, save, busy, isSaved } = useSignatureForm(route.params);
+  const { companyName, lastSigner, ink, isInkRejected, signer, save, busy, isSaved } = useSignatureForm(route.params);
 
-  useLandscape();
-  // On iOS a stroke to the right would otherwise swipe the screen away.
+  useLandscapeLock();
+  // On iOS, a left-to-right stroke would otherwise trigger the swipe-back gesture.
   useLayoutEffect(() => {
     navigation.setOptions({ gestureEnabled: false });
   }, [navigation]);
   useEffect(() => {
-    // The customer came through the review, which is done with too.
+    // For the customer, the Review screen is popped too.
     if (isSaved) navigation.pop(role === 'customer' ? 2 : 1);
   }, [isSaved, navigation, role]);
 
@@ -33,11 +33,11 @@ export default function SignatureScreen({ navigation, route }) {
       <SafeAreaView edges={['left', 'right', 'bottom']} style={layout.fill}>
         <MeasuredView style={layout.fill}>
           {({ width, height }) => (
-            <SignatureDesk
-              isWide={width > height}
+            <SignatureForm
+              isLandscape={width > height}
               fields={role === 'customer' && <SignerField signer={signer} lastSigner={lastSigner} />}
               ink={ink}
-              isInkRefused={isInkRefused}
+              isInkRejected={isInkRejected}
               busy={busy || isSaved}
               onSave={save}
             />

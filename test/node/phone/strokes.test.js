@@ -1,35 +1,45 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { boundsOf, hasRealStroke, smoothPath, trimStrokes } from '../../../src/helpers/strokes.js';
+import { buildSvgPath, getBounds, hasRealStroke, trimStrokes } from '../../../src/helpers/strokes.js';
 
-const stroke = (...numbers) => ({ points: numbers.flatMap((x, at) => (at % 2 ? [] : [[x, numbers[at + 1]]])) });
+const createStroke = (...points) => ({ points });
 
-test('a blank pad, dots and a trembling finger are no signature, and a short line is one', () => {
-  const tremble = stroke(...Array.from({ length: 400 }, (_, at) => 50 + (at % 7)));
+test('a blank pad is not a signature', () => {
   assert.equal(hasRealStroke([]), false);
-  assert.equal(hasRealStroke([stroke(10, 10), stroke(300, 90, 301, 91), tremble]), false);
-  assert.equal(hasRealStroke([stroke(10, 10), stroke(20, 40, 50, 40)]), true);
 });
 
-test('a trail is rounded at its corners and ends where the finger did', () => {
-  assert.equal(smoothPath(stroke(0, 0, 10, 0, 10, 20).points), 'M0 0Q10 0 10 10L10 20');
-  assert.equal(smoothPath([[4, 5]]), 'M4 5L4 5');
+test('dots and finger jitter are not a signature', () => {
+  const jitter = createStroke(...Array.from({ length: 200 }, (_, index) => [50 + (index % 7), 50 + (index % 5)]));
+  assert.equal(hasRealStroke([createStroke([10, 10]), createStroke([300, 90], [301, 91]), jitter]), false);
 });
 
-test('a trimmed signature keeps its shape and all its ink, and fills its picture', () => {
+test('one short line is a signature', () => {
+  assert.equal(hasRealStroke([createStroke([10, 10]), createStroke([20, 40], [50, 40])]), true);
+});
+
+test('a path curves through the midpoints and ends at the last point', () => {
+  const { points } = createStroke([0, 0], [10, 0], [10, 20]);
+  assert.equal(buildSvgPath(points), 'M0 0Q0 0 5 0Q10 0 10 10L10 20');
+});
+
+test('a single point becomes a zero-length line', () => {
+  assert.equal(buildSvgPath([[4, 5]]), 'M4 5L4 5');
+});
+
+test('trimmed strokes keep their aspect ratio and fill the box', () => {
   const box = { width: 640, height: 200 };
   const point = fc.tuple(fc.nat(1200), fc.nat(800));
-  const strokes = fc.array(fc.record({ points: fc.array(point, { minLength: 1 }) })).filter(hasRealStroke);
+  const signature = fc.array(fc.record({ points: fc.array(point, { minLength: 1 }) })).filter(hasRealStroke);
   fc.assert(
-    fc.property(strokes, (drawn) => {
-      const picture = trimStrokes(drawn, { box, penWidth: 4 });
-      const [before, ink] = [boundsOf(drawn), boundsOf(picture.strokes)];
-      const margins = [ink.left, ink.top, picture.width - ink.right, picture.height - ink.bottom];
+    fc.property(signature, (strokes) => {
+      const trimmed = trimStrokes(strokes, { box, penWidth: 4 });
+      const [before, after] = [getBounds(strokes), getBounds(trimmed.strokes)];
+      const margins = [after.left, after.top, trimmed.width - after.right, trimmed.height - after.bottom];
       assert.ok(margins.every((margin) => margin >= 3 && margin <= 5));
-      assert.equal(Math.max(picture.width / box.width, picture.height / box.height), 1);
-      assert.ok(Math.abs(ink.width * before.height - ink.height * before.width) < 0.001);
+      assert.equal(Math.max(trimmed.width / box.width, trimmed.height / box.height), 1);
+      assert.ok(Math.abs(after.width * before.height - after.height * before.width) < 0.001);
     }),
-    { seed: 7, examples: [[[stroke(0, 9, 90, 9)]], [[stroke(9, 0, 9, 90)]]] },
+    { seed: 7, examples: [[[createStroke([0, 9], [90, 9])]], [[createStroke([9, 0], [9, 90])]]] },
   );
 });

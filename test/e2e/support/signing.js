@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import i18n from '../../../i18n.js';
+import { hasColorAt } from '../../support/images.js';
 import { readPdf } from '../../support/pdf.js';
 
 const PRINT_TIMEOUT_MS = 90_000;
+const INK_COLOR = '#102C54';
 
 const SIGNATURE_POINTS = [
   [0.12, 0.62],
@@ -16,7 +18,23 @@ const SIGNATURE_POINTS = [
   [0.88, 0.5],
 ];
 
-const getButton = (phone, name) => phone.getByRole('button', { name, exact: true });
+/** Two strokes that `identifyDiagonal` can tell apart in a signature image. */
+export const DIAGONALS = {
+  ascending: [
+    [0.25, 0.75],
+    [0.75, 0.25],
+  ],
+  descending: [
+    [0.25, 0.25],
+    [0.75, 0.75],
+  ],
+};
+
+/** Returns the key in `DIAGONALS` of the stroke that the decoded signature `image` shows. */
+export const identifyDiagonal = (image) =>
+  Object.keys(DIAGONALS).find((key) => DIAGONALS[key].every((point) => hasColorAt(image, point, INK_COLOR)));
+
+export const getButton = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 /** Draws one stroke through `points`, given as `[x, y]` in fractions of the canvas. A single point draws a dot. */
 export async function drawStroke(canvas, points = SIGNATURE_POINTS) {

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { OperatorError } from '../OperatorError.js';
+import { postgresDriver } from './driver.js';
 import { migrate } from './migrate.js';
 
 const MODELS = new URL('../models/', import.meta.url);
@@ -18,11 +19,12 @@ async function connect(sequelize) {
 }
 
 /**
- * Connects and migrates. Answers every model by its name, beside `sequelize`, `close()` and
- * `select(sql, bind, options)`, which gives a statement's rows.
+ * Connects to `url` and migrates. Returns every model by name, plus `sequelize`, `close()` and
+ * `select(sql, bind, options)`, which returns a statement's rows.
  */
 export async function openDatabase(url) {
   const sequelize = new Sequelize(url, {
+    dialectModule: postgresDriver,
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: 10, acquire: 30000 },

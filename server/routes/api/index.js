@@ -1,4 +1,4 @@
-import cors from '@fastify/cors';
+import apiCors from '../../plugins/apiCors.js';
 import apiErrors from '../../plugins/apiErrors.js';
 import openApi from '../../plugins/openApi.js';
 import tokenAuth from '../../plugins/tokenAuth.js';
@@ -16,16 +16,16 @@ async function routesWithToken(app) {
   await app.register(reports);
 }
 
-/** What phones call. Any origin may, without cookies; none of this reaches the office's pages. */
+/** Registers the phone's API. Its plugins are encapsulated, so none applies to the office pages. */
 export default async function api(app, { lookupVat }) {
   await app.register(apiErrors);
-  await app.register(cors, {
-    methods: ['GET', 'POST'],
-    allowedHeaders: ['Authorization', 'Content-Type', 'Installation-Id'],
-    exposedHeaders: ['Retry-After'],
-    maxAge: 7200,
-  });
+  await app.register(apiCors);
   await app.register(openApi);
+
+  // A phone's HTTP cache is on disk, where "Delete all data" does not reach.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
 
   // Only an upload has a body, but HTTP clients label even an empty one as JSON or as a form.
   app.removeAllContentTypeParsers();

@@ -14,9 +14,6 @@ export default async function logo(app) {
   app.get('/companies/:companyId/logo', { schema }, async (request, reply) => {
     const png = await app.services.companies.logo(request.params.companyId);
     if (!png) throw notFound('There is no such logo.');
-    return reply
-      .type('image/png')
-      .headers({ 'cache-control': 'no-cache', 'x-content-type-options': 'nosniff' })
-      .send(png);
+    return reply.type('image/png').header('x-content-type-options', 'nosniff').send(png);
   });
 }

@@ -1,9 +1,10 @@
 import multipart from '@fastify/multipart';
-import { invalidField, Refusal, tooLarge } from '../../Refusal.js';
+import { Refusal } from '../../Refusal.js';
+import { readMultipartParts } from './multipartParts.js';
 import { perTechnician } from './rates.js';
 import { companyParams, objectOf, refusal, text, withToken } from './schemas.js';
 
-const MOST_PARTS = 50;
+const MAX_PART_COUNT = 50;
 const fileOf = (contentMediaType) => ({ type: 'string', format: 'binary', contentMediaType });
 const receipt = (description) => ({ description, ...objectOf({ id: text }) });
 
@@ -28,47 +29,31 @@ const body = objectOf(
 );
 const config = { swaggerTransform: ({ url }) => ({ url, schema: { ...schema, body } }) };
 
-/** Whatever goes wrong while reading a request is its sender's doing. */
-async function* fromSender(source) {
-  try {
-    yield* source;
-  } catch (error) {
-    throw invalidField('body', `not whole multipart/form-data (${error.message})`);
-  }
-}
-
-async function* partsOf(request) {
-  for await (const { fieldname, filename, file } of fromSender(request.parts())) {
-    yield { field: fieldname?.slice(0, 100), isFile: filename !== undefined, chunks: fromSender(file) };
-  }
-}
-
 export default async function reports(app) {
   const { uploadBytes, rates } = app.config.limits;
-  // Only refusals count against the rate, so that no backlog is ever slowed.
-  const refusals = app.createRateLimit(perTechnician(rates.refusedUploads));
+  // Only refused uploads count against the rate, so a backlog is never slowed.
+  const checkRefusalRate = app.createRateLimit(perTechnician(rates.refusedUploads));
 
-  // Text fields stream too, so that one rule limits and decodes them whatever type their sender names.
-  await app.register(multipart, { isPartAFile: () => true, limits: { parts: MOST_PARTS, fileSize: uploadBytes } });
+  // Text fields are streamed too, so that their limit and decoding do not depend on their Content-Type.
+  await app.register(multipart, { isPartAFile: () => true, limits: { parts: MAX_PART_COUNT, fileSize: uploadBytes } });
 
-  async function receive(request, reply) {
-    const { isExceeded, ttlInSeconds } = await refusals(request, { increment: false });
+  async function receiveUpload(request, reply) {
+    const { isExceeded, ttlInSeconds } = await checkRefusalRate(request, { increment: false });
     if (isExceeded) {
       reply.header('retry-after', ttlInSeconds);
       throw new Refusal(429, 'tooManyRequests', `Too many refused uploads. Try again in ${ttlInSeconds} seconds.`);
     }
-    if (Number(request.headers['content-length']) > uploadBytes) throw tooLarge('body', uploadBytes);
-    return app.services.uploads.receive(request.technician, partsOf(request));
+    return app.services.uploads.receive(request.technician, readMultipartParts(request, uploadBytes));
   }
 
   app.post('/companies/:companyId/reports', { schema, config }, async (request, reply) => {
     try {
-      const { id, isNew } = await receive(request, reply);
+      const { id, isNew } = await receiveUpload(request, reply);
       return reply.code(isNew ? 201 : 200).send({ id });
     } catch (error) {
-      // A phone reads the answer only once it has sent everything, so the rest is let through and dropped.
+      // A phone reads the response only after it has sent the whole body, so the remainder is drained.
       request.raw.unpipe().resume();
-      if (error.statusCode < 429) await refusals(request);
+      if (error.statusCode < 429) await checkRefusalRate(request);
       throw error;
     }
   });

@@ -1,42 +1,52 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { number, object, string } from 'yup';
 import { SERVER_LIMITS } from './limits.js';
 import { OperatorError } from './OperatorError.js';
 
+const UNESCAPED_PERCENT = /%(?![\da-f]{2})/i;
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+const ADDRESS_BITS = { 4: 32, 6: 128 };
+
 const urlWhere = (isRight) => (text) => !text || (URL.canParse(text) && isRight(new URL(text)));
-const isPostgresUrl = urlWhere(({ protocol }) => /^postgres(ql)?:$/.test(protocol));
+const isPostgresUrl = urlWhere(
+  ({ protocol, href }) => /^postgres(ql)?:$/.test(protocol) && !UNESCAPED_PERCENT.test(href),
+);
 const isWebOrigin = urlWhere(({ protocol, href, origin }) => /^https?:$/.test(protocol) && href === `${origin}/`);
 const blankAsMissing = (value, typed) => (typed?.trim?.() === '' ? undefined : value);
+
+function isAddressRange(range) {
+  const [, address, prefixLength = 1] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  return NAMED_RANGES.includes(range) || (isIP(address) !== 0 && Number(prefixLength) <= ADDRESS_BITS[isIP(address)]);
+}
+
+const isTrustProxySetting = (text) => /^(true|false|\d+)$/.test(text) || text.split(/\s*,\s*/).every(isAddressRange);
 
 const SETTINGS = {
   DATABASE_URL: {
     rule: string().trim().required().test(isPostgresUrl),
-    wanted: "PostgreSQL's address, such as postgres://fieldslip:password@localhost/fieldslip",
+    expected:
+      "PostgreSQL's address, such as postgres://fieldslip:password@localhost/fieldslip, with special characters percent-encoded",
   },
   FILES_DIR: {
     rule: string().trim().required(),
-    wanted: 'the folder that keeps PDFs and photos',
+    expected: 'the folder that keeps PDFs and photos',
   },
   PUBLIC_URL: {
     rule: string().trim().required().max(100).test(isWebOrigin),
-    wanted: 'the address that people open, without a path, such as https://fieldslip.example.com',
+    expected: 'the address that people open, without a path, such as https://fieldslip.example.com',
   },
   PORT: {
     rule: number().transform(blankAsMissing).integer().min(0).max(65535).default(3000),
-    wanted: 'a port number',
+    expected: 'a port number',
   },
   HOST: {
     rule: string().trim().transform(blankAsMissing).default('127.0.0.1'),
-    wanted: 'the address to listen on',
+    expected: 'the address to listen on',
   },
   TRUST_PROXY: {
-    rule: string()
-      .trim()
-      .lowercase()
-      .transform(blankAsMissing)
-      .matches(/^(true|false|\d+|(([\da-f]*[.:][\da-f.:]+(\/\d+)?|loopback|linklocal|uniquelocal)(, *|$))+)$/)
-      .default('false'),
-    wanted: "your proxies' addresses or ranges, separated by commas, or the number of proxies in front",
+    rule: string().trim().lowercase().transform(blankAsMissing).test(isTrustProxySetting).default('false'),
+    expected: "your proxies' addresses or ranges, separated by commas, or the number of proxies in front",
   },
 };
 
@@ -48,7 +58,7 @@ function readSettings(env, names) {
     // The value itself is never repeated: it may hold a password.
     const lines = names
       .filter((name) => error.inner.some(({ path }) => path === name))
-      .map((name) => `${name} is ${env[name] ? 'not valid' : 'missing'}. Set it to ${SETTINGS[name].wanted}.`);
+      .map((name) => `${name} is ${env[name] ? 'not valid' : 'missing'}. Set it to ${SETTINGS[name].expected}.`);
     throw new OperatorError(lines.join('\n'));
   }
 }

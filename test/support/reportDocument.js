@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { minutesBetween, versionOf } from '@fieldslip/rules';
 import sharp from 'sharp';
 
@@ -97,6 +97,15 @@ export const sampleFiles = ({ id, photos }) => ({
   pdf: blankPdf(id),
   photos: photos.map((photo) => Buffer.concat([JPEG, Buffer.from(photo.id)])),
 });
+
+const padWithRandomBytes = (signature, byteCount) =>
+  Buffer.concat([signature, randomBytes(byteCount - signature.length)]);
+
+/** Returns `byteCount` random bytes that start with the PDF signature. */
+export const createPdf = (byteCount) => padWithRandomBytes(Buffer.from('%PDF-'), byteCount);
+
+/** Returns `byteCount` random bytes that start with the JPEG signature. */
+export const createJpeg = (byteCount) => padWithRandomBytes(JPEG.subarray(0, 3), byteCount);
 
 /** The body that a phone uploads. */
 export function uploadForm(document, { pdf, photos = [] } = sampleFiles(document)) {

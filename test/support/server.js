@@ -1,25 +1,38 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, utimes } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fixedLookup } from '../../dev/demo/fixedLookup.js';
-import { dropDatabase, ensureDatabase } from '../../dev/scripts/localPostgres.js';
+import { administer, dropDatabase, ensureDatabase } from '../../dev/scripts/localPostgres.js';
 import { buildApp } from '../../server/app.js';
+import { withStorage } from '../../server/commands/withStorage.js';
 import { readConfig } from '../../server/config.js';
 import { openDatabase } from '../../server/database/index.js';
 import { uploadForm } from './reportDocument.js';
 
-/** An empty database and folder. `env` is what a server needs to use them, and `remove()` drops both. */
+const COMPANY_VALUES = {
+  name: 'Δοκιμαστική Τεχνική Ι.Κ.Ε.',
+  vatNumber: '999000018',
+  address: 'Οδός Δοκιμής 1, Αθήνα',
+  technicianName: 'Νίκος Δοκιμαστικός',
+};
+
+const createCompany = ({ services }, values) => services.companies.create({ ...COMPANY_VALUES, ...values });
+
+/** Creates an empty database and files directory. `env` configures a server to use them; `remove()` deletes both. */
 export async function createStorage() {
   const databaseName = `fieldslip_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await ensureDatabase(databaseName);
   const filesDir = await mkdtemp(join(tmpdir(), 'fieldslip-'));
+  const env = { DATABASE_URL: databaseUrl, FILES_DIR: filesDir, PUBLIC_URL: 'http://127.0.0.1' };
   return {
     databaseName,
     filesDir,
-    env: { DATABASE_URL: databaseUrl, FILES_DIR: filesDir, PUBLIC_URL: 'http://127.0.0.1' },
+    env,
 
-    /** The path of every file in the folder. */
+    addCompany: (values) => withStorage(env, (storage) => createCompany(storage, values)),
+
+    /** Returns the path of every file under `filesDir`. */
     async storedFiles() {
       const entries = await readdir(filesDir, { recursive: true, withFileTypes: true });
       return entries
@@ -30,6 +43,29 @@ export async function createStorage() {
 
     remove: () => Promise.all([dropDatabase(databaseName), rm(filesDir, { recursive: true, force: true })]),
   };
+}
+
+/** Reads a stored report from the database and the files directory as `{ document, pdf, photos }`. */
+export async function readStoredReport({ database, services: { files } }, companyId, id) {
+  const report = await database.Report.findOne({ where: { companyId, id }, rejectOnEmpty: true });
+  const photoPaths = Array.from({ length: report.photoCount }, (_, index) => files.photoPath(report, index));
+  return {
+    document: report.document,
+    pdf: await readFile(files.pdfPath(report)),
+    photos: await Promise.all(photoPaths.map((path) => readFile(path))),
+  };
+}
+
+/** Backdates the markers of unfinished uploads, so that the next sweep processes them. */
+export async function expireUploadMarkers({ filesDir }) {
+  const markerDirectory = join(filesDir, 'incoming');
+  for (const name of await readdir(markerDirectory)) await utimes(join(markerDirectory, name), 0, 0);
+}
+
+/** Terminates the connections of `applicationName` to one test database, and returns their count. */
+export async function terminateConnections(databaseName, applicationName = 'fieldslip') {
+  const sql = 'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND application_name = $2';
+  return (await administer(sql, [databaseName, applicationName])).length;
 }
 
 /** Calls the API at `url` as the phone that scanned `code` would. */
@@ -43,8 +79,8 @@ export function phoneCalls(url) {
 
 /** The real server on a free port, with storage of its own that `stop()` drops. `limits` overrides single limits. */
 export async function startServer({ port = 0, limits, lookupVat = fixedLookup, logger, env, storage } = {}) {
-  const { remove, ...place } = storage ?? (await createStorage());
-  const config = readConfig({ ...place.env, ...env });
+  const { remove, ...storageHandle } = storage ?? (await createStorage());
+  const config = readConfig({ ...storageHandle.env, ...env });
   config.limits = { ...config.limits, ...limits, rates: { ...config.limits.rates, ...limits?.rates } };
   const database = await openDatabase(config.databaseUrl);
   const app = await buildApp({ config, database, lookupVat, logger });
@@ -52,7 +88,7 @@ export async function startServer({ port = 0, limits, lookupVat = fixedLookup, l
   config.publicUrl = env?.PUBLIC_URL ?? url;
 
   return {
-    ...place,
+    ...storageHandle,
     ...phoneCalls(url),
     url,
     app,
@@ -60,14 +96,7 @@ export async function startServer({ port = 0, limits, lookupVat = fixedLookup, l
     database,
     services: app.services,
 
-    addCompany: (values) =>
-      app.services.companies.create({
-        name: 'Δοκιμαστική Τεχνική Ι.Κ.Ε.',
-        vatNumber: '999000018',
-        address: 'Οδός Δοκιμής 1, Αθήνα',
-        technicianName: 'Νίκος Δοκιμαστικός',
-        ...values,
-      }),
+    addCompany: (values) => createCompany(app, values),
 
     async stop() {
       const closed = app.close();

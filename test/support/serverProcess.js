@@ -35,3 +35,9 @@ export async function spawnServer(env, { script = 'server/start.js', onLog } = {
   }
   return { url, exited, stop };
 }
+
+/** Environment variables that make a script print its peak resident memory when it exits. */
+export const PEAK_MEMORY_ENV = { NODE_OPTIONS: `--import=${new URL('printPeakMemory.js', import.meta.url)}` };
+
+/** Returns the megabytes that a script printed under `PEAK_MEMORY_ENV`. */
+export const parsePeakMemory = (output) => Number(/Peak RSS: ([\d.]+) MB/.exec(output)[1]);

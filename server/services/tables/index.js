@@ -14,6 +14,7 @@ const COMPOUND_SIGNATURE = 'd0cf11e0';
 const FORMULA_ERROR = /^#(N\/A|Δ\/Υ|[\p{Lu}/.0]+[!?;])$/u;
 // How exports keep a spreadsheet from dropping leading zeros: ="0123" and '0123.
 const KEPT_AS_TEXT = /^="(.*)"$|^'(\+?[\d ]+)$/;
+const NO_BREAK_SPACE = /[\u00a0\u202f]/g;
 
 async function* bytesOf(source) {
   if (!Buffer.isBuffer(source)) return yield* createReadStream(source);
@@ -29,24 +30,24 @@ async function sheetsOf(source, limits) {
   throw new TableError('empty');
 }
 
-const cellText = (cell) => cleanText(cell).replace(KEPT_AS_TEXT, '$1$2').normalize();
+const normalizeCell = (cell) => cleanText(cell).replace(NO_BREAK_SPACE, ' ').replace(KEPT_AS_TEXT, '$1$2').normalize();
 
 /** Reads the rows under a header. Answers null for a row that says nothing: an empty one, or the header again. */
 function rowReader(header, places, { sheet, isDelimited }) {
-  const headings = header.map(cellText);
+  const headings = header.map(normalizeCell);
   return ({ line, cells, error }) => {
     if (error) throw error;
     const row = { line, sheet, values: {}, problems: [] };
     let saysSomething = false;
     for (const [field, column] of places) {
-      const value = cellText(cells[column]);
+      const value = normalizeCell(cells[column]);
       row.values[field] = value;
       saysSomething ||= value !== '' && value !== headings[column];
       if (FORMULA_ERROR.test(value)) row.problems.push(rowProblem(field, 'formulaError', value));
     }
     // An unquoted delimiter inside a cell pushes the later cells under the wrong headings.
     const beyond = isDelimited && cells.slice(header.length).find(cleanText);
-    if (beyond) row.problems.push(rowProblem(null, 'extraCells', cellText(beyond)));
+    if (beyond) row.problems.push(rowProblem(null, 'extraCells', normalizeCell(beyond)));
     return saysSomething ? row : null;
   };
 }

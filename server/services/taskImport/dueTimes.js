@@ -3,11 +3,15 @@ import { isExists } from 'date-fns/isExists';
 import { el } from 'date-fns/locale/el';
 import { enGB } from 'date-fns/locale/en-GB';
 import { rowProblem } from '../tables/rowProblem.js';
+import { serialText } from '../tables/serialDates.js';
 import { instantAt } from '../zonedTimes.js';
 
 const DEFAULT_CLOCK = '09:00';
 const LONGEST_SPELLING = 80;
 const SHORTEST_ABBREVIATION = 3;
+// A date cell that has lost its format shows the spreadsheet's serial number.
+const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
+const LEADING_NUMBERS = /^(\D*)(\d\d?)([ /.-]+)(\d\d?)(?=[ /.-])/;
 
 const namesOf = (unit, count) =>
   Array.from({ length: count }, (_, index) =>
@@ -42,8 +46,9 @@ const SPELLINGS = [
 const withoutWeekday = (text) =>
   text.replace(/^(\p{L}+)[\s.,]+/u, (all, word) => (numberOf(word, WEEKDAYS) ? '' : all));
 
-/** `{ day: '2027-03-25', clock }`, where `clock` is whatever follows the date; or null. */
+/** Returns `{ day: '2027-03-25', clock }`, where `clock` is the text after the date, or null for an invalid date. */
 function parseDay(text) {
+  if (SERIAL_DATE.test(text)) return parseDay(serialText(Number(text.replace(',', '.'))));
   const plain = withoutWeekday(text.replace(/\s+/g, ' '));
   const parts =
     plain.length <= LONGEST_SPELLING && SPELLINGS.map((spelling) => spelling.exec(plain)).find(Boolean)?.groups;
@@ -52,6 +57,20 @@ function parseDay(text) {
   const month = (Number(parts.month) || numberOf(parts.month, MONTHS)) - 1;
   if (year < 2000 || year > 2099 || !isExists(year, month, Number(parts.day))) return null;
   return { day: new Date(Date.UTC(year, month, parts.day)).toISOString().slice(0, 10), clock: parts.clock };
+}
+
+const parseMonthFirstDay = (text) => parseDay(text.replace(LEADING_NUMBERS, '$1$4$3$2'));
+
+/**
+ * Returns the `dates` that cannot be trusted to be day first. That is none, unless some date is valid only month first
+ * and none is valid only day first.
+ */
+export function findAmbiguousDates(dates) {
+  const readings = [...new Set(dates)]
+    .map((date) => ({ date, dayFirst: parseDay(date)?.day, monthFirst: parseMonthFirstDay(date)?.day }))
+    .filter(({ dayFirst, monthFirst }) => dayFirst !== monthFirst);
+  const isMonthFirst = readings.some(({ dayFirst }) => !dayFirst) && readings.every(({ monthFirst }) => monthFirst);
+  return new Set(isMonthFirst ? readings.map(({ date }) => date) : []);
 }
 
 /** Also `14:30:00`, `2:30 PM` and `2:30 μ.μ.`, as spreadsheets write times. */

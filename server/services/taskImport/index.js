@@ -6,9 +6,9 @@ import { MEGABYTE } from '../../limits.js';
 import { readTable } from '../tables/index.js';
 import { TableError } from '../tables/TableError.js';
 import { TASK_COLUMNS } from './columns.js';
-import { taskRowReader } from './taskRows.js';
+import { createTaskRowParser } from './taskRows.js';
 
-const MOST_UNPACKED_BYTES = 20 * MEGABYTE;
+const MAX_UNPACKED_BYTES = 20 * MEGABYTE;
 
 /** Equal for two tasks that ask for the same visit. */
 function importKeyOf({ customerName, address, vatNumber, workType, notes, dueAt, technicianId }) {
@@ -35,30 +35,43 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
     return tasks.filter((_, at) => !seen.has(keys[at]) && seen.add(keys[at]));
   }
 
+  async function readRowsWithinLimits(bytes) {
+    if (bytes.length > limits.taskFileBytes) {
+      throw new TableError('tooLarge', { megabytes: limits.taskFileBytes / MEGABYTE });
+    }
+    const rows = [];
+    let characterCount = 0;
+    for await (const batch of readTable(bytes, TASK_COLUMNS, { mostUnpackedBytes: MAX_UNPACKED_BYTES })) {
+      for (const row of batch) {
+        rows.push(row);
+        if (rows.length > limits.taskFileRows) throw new TableError('tooManyRows', { most: limits.taskFileRows });
+        // Every cell of a small workbook can refer to one long shared string.
+        for (const value of Object.values(row.values)) characterCount += value.length;
+        if (characterCount > 2 * limits.taskFileBytes) throw new TableError('unpacksTooLarge');
+      }
+      await setImmediate();
+    }
+    if (rows.length === 0) throw new TableError('noRows');
+    return rows;
+  }
+
   return {
-    /** Answers `{ rows: [{ line, sheet, task, technicianName, problems, isDuplicate }] }` or throws a TableError. */
+    /** Returns `{ rows: [{ line, sheet, task, technicianName, problems, isDuplicate }] }` or throws a TableError. */
     async preview(company, bytes) {
-      if (bytes.length > limits.taskFileBytes)
-        throw new TableError('tooLarge', { megabytes: limits.taskFileBytes / MEGABYTE });
-      const readRow = taskRowReader(company, await rosterOf(company.id));
+      const tableRows = await readRowsWithinLimits(bytes);
+      const parseRow = createTaskRowParser(company, await rosterOf(company.id), tableRows);
       const rows = [];
-      let characters = 0;
-      for await (const batch of readTable(bytes, TASK_COLUMNS, { mostUnpackedBytes: MOST_UNPACKED_BYTES })) {
-        if (rows.length + batch.length > limits.taskFileRows)
-          throw new TableError('tooManyRows', { most: limits.taskFileRows });
-        for (const row of batch) {
-          // A workbook can repeat one long text in every cell at no cost in bytes.
-          for (const value of Object.values(row.values)) characters += value.length;
-          if (characters > 2 * limits.taskFileBytes) throw new TableError('unpacksTooLarge');
-          rows.push(readRow(row));
-        }
+      for (const tableRow of tableRows) {
+        rows.push(parseRow(tableRow));
+        // Yields to the event loop, so that a large file does not block other requests.
         await setImmediate();
       }
-      if (rows.length === 0) throw new TableError('noRows');
 
-      const sound = rows.filter(({ problems }) => problems.length === 0).map(({ task }) => task);
-      const fresh = new Set(await newAmong(company.id, sound));
-      return { rows: rows.map((row) => ({ ...row, isDuplicate: row.problems.length === 0 && !fresh.has(row.task) })) };
+      const validTasks = rows.filter(({ problems }) => problems.length === 0).map(({ task }) => task);
+      const newTasks = new Set(await newAmong(company.id, validTasks));
+      return {
+        rows: rows.map((row) => ({ ...row, isDuplicate: row.problems.length === 0 && !newTasks.has(row.task) })),
+      };
     },
 
     /** Answers `{ created, duplicates }`. The task of a technician who was removed since the preview goes to anyone. */

@@ -3,7 +3,7 @@ import { object } from 'yup';
 import { taskFields } from '../../forms/taskForm.js';
 import { vatOfCell } from '../tables/commonColumns.js';
 import { rowProblem } from '../tables/rowProblem.js';
-import { readDueTime } from './dueTimes.js';
+import { findAmbiguousDates, readDueTime } from './dueTimes.js';
 
 const taskSchema = object(taskFields);
 
@@ -27,12 +27,17 @@ const nameKey = (name) =>
     .join(' ');
 const ANYONE = ['', 'anyone', 'any', 'οποιοσδήποτε', 'οποιονδήποτε', 'όλοι'].map(nameKey);
 
+// A spreadsheet that treats a phone number as a number appends a decimal, or rounds it to 3.02E+11.
+const TRAILING_DECIMAL = /^(\d{10,})[.,]00?$/;
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+
 const blankIfDash = (value) => (/^\p{Pd}+$/u.test(value) ? '' : value);
 
 function readFields(values) {
   const typed = {
     ...values,
     vatNumber: vatOfCell(values.vatNumber),
+    phone: values.phone.replace(TRAILING_DECIMAL, '$1'),
     workType: WORK_TYPE_OF.get(foldText(values.workType)) ?? values.workType,
   };
   try {
@@ -53,22 +58,33 @@ function readTechnician(name, roster) {
   return { problem: rowProblem('technician', matches.length > 1 ? 'technicianAmbiguous' : 'technicianUnknown', name) };
 }
 
-/** A function from a table's row to `{ line, sheet, task, technicianName, problems }`, with one problem a cell at most. */
-export function taskRowReader({ timeZone }, technicians) {
+/**
+ * Returns a function that converts one of `tableRows` to `{ line, sheet, task, technicianName, problems }`, with at
+ * most one problem per field.
+ */
+export function createTaskRowParser({ timeZone }, technicians, tableRows) {
   const roster = technicians.map(({ id, fullName }) => ({ id, fullName, key: nameKey(fullName) }));
+  const ambiguousDates = findAmbiguousDates(tableRows.map(({ values }) => values.date));
 
   return ({ line, sheet, ...row }) => {
     const values = Object.fromEntries(Object.entries(row.values).map(([field, value]) => [field, blankIfDash(value)]));
-    const { fields, problems } = readFields(values);
+    const { fields, problems: fieldProblems } = readFields(values);
     const due = readDueTime(values, timeZone);
     const technician = readTechnician(values.technician, roster);
-    const all = [...row.problems, ...problems, due.problem, technician.problem].filter(Boolean);
+    const problems = [
+      ...row.problems,
+      ...fieldProblems,
+      SCIENTIFIC_NOTATION.test(values.phone) && rowProblem('phone', 'phoneRounded', values.phone),
+      ambiguousDates.has(values.date) && rowProblem('date', 'monthFirst', values.date),
+      due.problem,
+      technician.problem,
+    ].filter(Boolean);
     return {
       line,
       sheet,
       task: { ...fields, dueAt: due.dueAt?.toISOString() ?? null, technicianId: technician.id ?? null },
       technicianName: technician.problem ? values.technician : (technician.fullName ?? null),
-      problems: all.filter(({ field }, at) => all.findIndex((other) => other.field === field) === at),
+      problems: problems.filter(({ field }, index) => problems.findIndex((other) => other.field === field) === index),
     };
   };
 }

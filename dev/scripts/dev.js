@@ -42,7 +42,8 @@ console.log(`
   App      http://localhost:${PREVIEW_PORT}
   Office   ${serverUrl}
 
-  The first page load builds the app, which can take a minute. Ctrl-C stops both servers.
+  The first start loads the demo data and builds the app, which can take a minute.
+  The office is ready when its demo keys appear below. Ctrl-C stops both servers.
 `);
 
 const { result } = concurrently(

@@ -1,10 +1,5 @@
 import { searchWords } from '@fieldslip/rules';
-import { MAX_QUERY_TERM_LENGTH } from '../reportIndex/entries.js';
-
-// For a substring of more terms than this, scanning the company's entries is faster than the GIN index.
-const MAX_EXPANDED_TERMS = 300;
-const SELECT_MATCHING_TERMS = `
-  SELECT term FROM search_terms WHERE company_id = $companyId AND term LIKE $pattern LIMIT ${MAX_EXPANDED_TERMS + 1}`;
+import { buildTextPredicate } from './textPredicate.js';
 
 /** Each predicate binds the filter value of the same name. */
 const VALUE_PREDICATES = {
@@ -26,17 +21,8 @@ const SUBSET_PREDICATES = {
       AND (status = 'open' OR status = 'done' AND created_at > received_at))`,
 };
 
-const toLikePattern = (substring) => `%${substring.replace(/[\\%_]/g, '\\$&')}%`;
-
 /** Translates a report filter to SQL on `report_index`. Lists, exports and invoicing all use it. */
 export function createReportFilter({ database, customers }) {
-  async function buildTermPredicate(companyId, queryTerm, bindName) {
-    const substring = [...queryTerm].slice(0, MAX_QUERY_TERM_LENGTH).join('');
-    const rows = await database.select(SELECT_MATCHING_TERMS, { companyId, pattern: toLikePattern(substring) });
-    if (rows.length > MAX_EXPANDED_TERMS) return { sql: `strpos(search_text, $${bindName}) > 0`, value: substring };
-    return { sql: `string_to_array(search_text, ' ') && $${bindName}::text[]`, value: rows.map(({ term }) => term) };
-  }
-
   /**
    * Returns `{ sql, bind }` for a WHERE clause. `filter.customer` is the id of any report of that customer, and
    * `filter.maxEntryId` excludes reports indexed after a page was rendered.
@@ -54,10 +40,9 @@ export function createReportFilter({ database, customers }) {
       bind.customerReportIds = (await customers.findByReport(companyId, filter.customer))?.reportIds ?? [];
     }
     for (const [index, queryTerm] of searchWords(filter.q ?? '').entries()) {
-      const bindName = `term${index}`;
-      const { sql, value } = await buildTermPredicate(companyId, queryTerm, bindName);
-      predicates.push(sql);
-      bind[bindName] = value;
+      const predicate = await buildTextPredicate(database, companyId, queryTerm, `text${index}`);
+      predicates.push(predicate.sql);
+      Object.assign(bind, predicate.bind);
     }
     return { sql: predicates.join(' AND '), bind };
   }

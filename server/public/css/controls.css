@@ -27,26 +27,32 @@
   gap: 8px;
   min-height: 44px;
 }
+
 .btn-accent {
   --button-background: var(--accent);
   --button-color: var(--on-accent);
 }
+
 .btn-filled {
   --button-background: var(--primary);
   --button-color: var(--on-primary);
 }
+
 .btn-outlined {
   --button-background: var(--surface);
   --button-border: var(--outline);
 }
+
 .btn-text {
   --bs-btn-padding-x: 10px;
   --bs-btn-font-size: 0.9375rem;
 }
+
 .btn-destructive {
   --button-background: var(--danger);
   --button-color: var(--surface);
 }
+
 .btn-destructive-outlined {
   --button-color: var(--danger);
   --button-border: var(--outline);
@@ -57,11 +63,13 @@
   font-size: 0.9375rem;
   font-weight: 500;
 }
+
 .form-control,
 .form-select {
   min-height: 44px;
   border-color: var(--outline);
 }
+
 :is(.form-control, .form-select):is(:focus, :focus-within),
 :is(.form-control, .form-select).is-invalid:focus {
   border-color: var(--primary);
@@ -69,17 +77,21 @@
   outline-offset: -1px;
   box-shadow: none;
 }
+
 .form-control[type='file'] {
   line-height: 30px;
 }
+
 .form-control::file-selector-button {
   color: var(--primary);
   font-weight: 700;
 }
+
 .form-select {
   --bs-form-select-bg-img: url('../images/chevron.svg');
   text-overflow: ellipsis;
 }
+
 .invalid-feedback {
   display: block;
   font-weight: 500;
@@ -93,10 +105,12 @@
   border: 2px solid var(--outline);
   box-shadow: none;
 }
+
 .form-check-input[type='checkbox']:is(:checked, :indeterminate) {
   border-color: var(--primary);
   background-color: var(--bar);
 }
+
 .checkbox-label {
   display: inline-flex;
   align-items: center;
@@ -118,6 +132,7 @@ summary {
   flex-wrap: wrap;
   gap: 4px;
 }
+
 .tabs a {
   display: flex;
   flex: 1 1 auto;
@@ -131,9 +146,11 @@ summary {
   font-weight: 500;
   text-decoration: none;
 }
+
 .tabs a:hover {
   background: var(--background);
 }
+
 .tabs a[aria-current] {
   background: var(--info-tint);
   color: var(--info);

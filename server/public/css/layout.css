@@ -4,12 +4,15 @@
   margin-inline: auto;
   padding-inline: clamp(12px, 3vw, 24px);
 }
+
 .page {
   padding-block: 24px 48px;
 }
+
 .page-narrow {
   max-width: 48rem;
 }
+
 main:focus-visible {
   outline: none;
 }
@@ -22,10 +25,20 @@ main:focus-visible {
   align-content: start;
   gap: 16px;
 }
+
 @media (width >= 62rem) {
   .columns {
     grid-template-columns: minmax(0, 1.75fr) minmax(0, 1fr);
   }
+
+  .columns-equal {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: stretch;
+  }
+}
+
+.full-width {
+  grid-column: 1 / -1;
 }
 
 .page-header {
@@ -36,10 +49,12 @@ main:focus-visible {
   gap: 12px 24px;
   overflow-wrap: anywhere;
 }
+
 .page-header p {
   margin: 4px 0 0;
   color: var(--text-muted);
 }
+
 .back-link {
   display: inline-flex;
   align-items: center;
@@ -49,15 +64,18 @@ main:focus-visible {
   font-weight: 500;
   text-decoration: none;
 }
+
 .actions {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
 }
+
 .actions > form {
   display: grid;
 }
+
 @media (width < 36rem) {
   .actions > * {
     flex-grow: 1;
@@ -75,12 +93,14 @@ main:focus-visible {
   background: var(--bar);
   color: var(--on-bar);
 }
+
 .top-bar .page-container {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   column-gap: 32px;
 }
+
 .top-bar :is(a, button) {
   display: flex;
   align-items: center;
@@ -93,13 +113,16 @@ main:focus-visible {
   font-weight: 500;
   text-decoration: none;
 }
+
 .top-bar :is(a, button):is(:hover, [aria-current]) {
   color: var(--on-bar);
 }
+
 .top-bar :is(a, button):focus-visible,
 .skip-link:focus-visible {
   outline-offset: -4px;
 }
+
 .top-bar .brand {
   gap: 10px;
   padding: 0;
@@ -107,34 +130,42 @@ main:focus-visible {
   font-size: 1.25rem;
   font-weight: 700;
 }
+
 .top-bar nav {
   display: flex;
   flex-wrap: wrap;
 }
+
 .top-bar nav [aria-current] {
   box-shadow: inset 0 -3px var(--on-bar);
 }
+
 .top-bar-end {
   display: flex;
   margin-inline: auto -12px;
 }
+
 @media (width < 68rem) {
   .top-bar .page-container {
     column-gap: 0;
   }
+
   .top-bar :is(a, button) {
     min-height: 52px;
   }
+
   .top-bar nav {
     order: 1;
     flex: 1 0 100%;
     margin-inline: -12px;
   }
+
   .top-bar nav a {
     flex: 1 1 auto;
     justify-content: center;
   }
 }
+
 @media (width < 44rem) {
   .top-bar nav a {
     flex-direction: column;
@@ -142,12 +173,15 @@ main:focus-visible {
     padding: 0 2px 4px;
     font-size: 0.8125rem;
   }
+
   .top-bar nav .bi {
     font-size: 1.125rem;
   }
+
   .top-bar-end :is(a, button) {
     font-size: 0.875rem;
   }
+
   .top-bar-end .bi {
     display: none;
   }

@@ -4,6 +4,7 @@
   padding: 0;
   list-style: none;
 }
+
 .list-item {
   position: relative;
   display: flex;
@@ -12,13 +13,16 @@
   padding: 10px var(--inset);
   box-shadow: inset 5px 0 var(--tone, transparent);
 }
+
 .list-item + .list-item {
   border-top: 1px solid var(--divider);
 }
+
 .list-item-main {
   flex: 1 1 9rem;
   min-width: 0;
 }
+
 .list-item-end {
   display: grid;
   flex: none;
@@ -27,19 +31,23 @@
   max-width: 45%;
   text-align: end;
 }
+
 .row-actions {
   gap: 0;
   margin-inline: -10px;
 }
+
 .list-item-link {
   color: var(--text);
   font-weight: 500;
   text-decoration: none;
 }
+
 .list-item-link:hover {
   color: var(--primary);
   text-decoration: underline;
 }
+
 .list-item:has(.stretched-link):hover,
 .data-table tbody tr:hover {
   background: color-mix(in srgb, var(--background) 55%, transparent);
@@ -50,25 +58,31 @@
   width: 100%;
   font-size: 0.9375rem;
 }
+
 .data-table thead th {
   color: var(--text-muted);
   font-size: 0.8125rem;
   font-weight: 500;
 }
+
 .data-table tbody tr {
   position: relative;
   border-top: 1px solid var(--divider);
 }
+
 .data-table tbody tr:has(:checked) {
   background: color-mix(in srgb, var(--info-tint) 55%, transparent);
 }
+
 .cell-checkbox {
   position: relative;
   z-index: 2;
 }
+
 .cell-main {
   overflow-wrap: anywhere;
 }
+
 .cell-status > div {
   display: flex;
   flex-wrap: wrap;
@@ -80,23 +94,29 @@
     max-width: 14rem;
     padding: 9px 10px;
   }
+
   .data-table tr > :first-child {
     padding-left: var(--inset);
     box-shadow: inset 5px 0 var(--tone, transparent);
   }
+
   .data-table tr > :last-child {
     padding-right: var(--inset);
   }
+
   .data-table tr > .cell-checkbox {
     width: 52px;
     padding: 0 0 0 8px;
   }
+
   .data-table .cell-main {
     width: 34%;
   }
+
   .cell-date {
     white-space: nowrap;
   }
+
   .data-table .cell-amount {
     padding-right: 24px;
     text-align: end;
@@ -107,10 +127,12 @@
   .data-table thead {
     display: none;
   }
+
   .data-table,
   .data-table tbody {
     display: block;
   }
+
   .data-table tbody tr {
     display: grid;
     grid-auto-flow: dense;
@@ -119,33 +141,42 @@
     padding: 12px var(--inset) 12px 18px;
     box-shadow: inset 5px 0 var(--tone, transparent);
   }
+
   .data-table tbody tr:first-child {
     border-top: 0;
   }
+
   .data-table tbody tr:has(.cell-checkbox) {
     padding-left: 52px;
   }
+
   .data-table tbody tr > * {
     grid-column: 1;
   }
+
   .data-table tbody tr > .cell-checkbox {
     position: absolute;
     inset: 2px auto auto 6px;
     grid-column: auto;
   }
+
   .data-table tbody tr > :is(.cell-main, .cell-wide) {
     grid-column: 1 / -1;
   }
+
   .data-table tbody tr > :is(.cell-status, .cell-amount) {
     grid-column: 2;
     text-align: end;
   }
+
   .cell-status {
     grid-row: 1;
   }
+
   .cell-status > div {
     justify-content: end;
   }
+
   .cell-date > div {
     display: inline;
   }
@@ -156,6 +187,7 @@
   bottom: 0;
   z-index: 3;
 }
+
 /* Keeps the focused element from scrolling under the sticky bar. */
 html:has(.selection-bar) {
   scroll-padding-bottom: 10rem;

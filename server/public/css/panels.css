@@ -5,6 +5,7 @@
   background: var(--surface);
   overflow: clip;
 }
+
 .panel-header {
   display: flex;
   flex-wrap: wrap;
@@ -15,6 +16,7 @@
   padding: 6px var(--inset);
   border-bottom: 1px solid var(--divider);
 }
+
 .panel-header h2 {
   display: flex;
   flex: 1 1 9rem;
@@ -22,18 +24,23 @@
   padding-block: 8px;
   overflow-wrap: anywhere;
 }
+
 .panel-header h2 .bi {
   color: var(--primary);
 }
+
 .panel-header > .btn-text {
   margin-right: -10px;
 }
+
 .panel-body {
   padding: var(--inset);
 }
+
 .panel-body > :last-child {
   margin-bottom: 0;
 }
+
 .panel-footer {
   display: flex;
   flex-wrap: wrap;
@@ -68,6 +75,7 @@
   color: var(--tone);
   overflow-wrap: anywhere;
 }
+
 .notice p {
   display: flex;
   flex: 1 1 14rem;
@@ -75,8 +83,11 @@
   margin: 10px 0;
   font-weight: 500;
 }
+
 .notice .btn {
   --button-color: var(--tone);
+
+  margin-left: auto;
   text-decoration: underline;
 }
 
@@ -87,6 +98,7 @@
   padding: 32px 20px;
   text-align: center;
 }
+
 .empty > .bi,
 .avatar {
   display: grid;
@@ -99,9 +111,11 @@
   color: var(--info);
   font-weight: 700;
 }
+
 .empty > .bi {
   font-size: 1.375rem;
 }
+
 .empty p {
   max-width: 28rem;
   margin: 0;
@@ -113,9 +127,7 @@
   gap: 12px 16px;
   margin: 0;
 }
-.property-list .wide {
-  grid-column: 1 / -1;
-}
+
 .property-list dd {
   margin: 0;
 }
@@ -126,14 +138,17 @@
   margin: 0;
   counter-reset: step;
 }
+
 .steps:not(.panel-body) {
   padding: 0;
 }
+
 .steps li {
   display: flex;
   align-items: baseline;
   gap: 12px;
 }
+
 .steps li::before {
   flex: none;
   width: 1.75rem;

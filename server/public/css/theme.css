@@ -76,12 +76,15 @@ h3 {
   font-weight: 700;
   line-height: 1.25;
 }
+
 h1 {
   font-size: 1.625rem;
 }
+
 h2 {
   font-size: 1.0625rem;
 }
+
 h3 {
   font-size: 1rem;
 }
@@ -95,18 +98,22 @@ a {
   --tone: var(--text-muted);
   --tint: var(--background);
 }
+
 .tone-info {
   --tone: var(--info);
   --tint: var(--info-tint);
 }
+
 .tone-success {
   --tone: var(--success);
   --tint: var(--success-tint);
 }
+
 .tone-warning {
   --tone: var(--warning);
   --tint: var(--warning-tint);
 }
+
 .tone-danger {
   --tone: var(--danger);
   --tint: var(--danger-tint);
@@ -117,10 +124,12 @@ a {
   font-size: 0.875rem;
   font-weight: 400;
 }
+
 .numeric {
   font-weight: 700;
   font-variant-numeric: tabular-nums;
 }
+
 .user-text {
   white-space: pre-wrap;
   overflow-wrap: anywhere;

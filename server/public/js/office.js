@@ -35,6 +35,17 @@ function enableRowSelection(form) {
   });
 }
 
+/** A date input uses the browser's field order, which may be month first, so its description spells the date out. */
+function showFullDate(input) {
+  const description = document.getElementById(input.getAttribute('aria-describedby'));
+  const dateFormat = new Intl.DateTimeFormat(document.documentElement.lang, { dateStyle: 'full', timeZone: 'UTC' });
+  const updateDescription = () => {
+    description.textContent = input.valueAsDate ? dateFormat.format(input.valueAsDate) : '';
+  };
+  updateDescription();
+  input.addEventListener('input', updateDescription);
+}
+
 /** A double click must not create two tasks, or revoke the setup code that the first click issued. */
 function preventDoubleSubmit(form) {
   let submittedAt = -Infinity;
@@ -48,4 +59,5 @@ document.querySelectorAll('[data-print]').forEach(enablePrintButton);
 document.querySelectorAll('[data-copy]').forEach(enableCopyButton);
 document.querySelectorAll('[data-collapse-on-mobile]').forEach(collapseOnMobile);
 document.querySelectorAll('[data-selection]').forEach(enableRowSelection);
+document.querySelectorAll('[type=date][aria-describedby]:not([aria-invalid])').forEach(showFullDate);
 document.querySelectorAll('form[method=post]').forEach(preventDoubleSubmit);

@@ -1,14 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { fileNamePart } from '@fieldslip/rules';
 import { sendFile } from './downloads.js';
-import { requireFound } from './requestHelpers.js';
+import { loadReport, requireFound } from './requestHelpers.js';
 import { ID_PARAM, objectSchema, UUID } from './schemas.js';
 
 const PHOTO_SCHEMA = { params: objectSchema({ id: UUID, photoNumber: { type: 'integer', minimum: 1 } }) };
 
 export default async function reportFileRoutes(app) {
-  const { files, reportDetails } = app.services;
-  const loadReport = async ({ company, params }) => requireFound(await reportDetails.getReport(company.id, params.id));
+  const { files } = app.services;
 
   app.get('/reports/:id/pdf', { schema: ID_PARAM }, async (request, reply) => {
     const report = await loadReport(request);

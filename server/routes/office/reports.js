@@ -1,16 +1,15 @@
-import { formatDayAndClock } from '@fieldslip/rules';
 import { omitBlankValues } from '../../plugins/office/urls.js';
-import { timestampIn } from '../../services/zonedTimes.js';
+import { getDateRanges } from '../../services/office/dateRanges.js';
 import { loadTechnicians, requireFound } from './requestHelpers.js';
 import { cursorProperties, ID_PARAM, LOCAL_URL, objectSchema, REPORT_FILTER } from './schemas.js';
 
 const LIST_SCHEMA = {
   querystring: objectSchema({ ...REPORT_FILTER, ...cursorProperties('^[-+:.\\dTZ]{1,40}_\\d{1,18}$') }),
 };
-const FOLLOW_UP_SCHEMA = { ...ID_PARAM, querystring: objectSchema({ returnTo: { ...LOCAL_URL, default: '/office' } }) };
+const DETAILS_SCHEMA = { ...ID_PARAM, querystring: objectSchema({ returnTo: LOCAL_URL }) };
 
 export default async function reportRoutes(app) {
-  const { customers, reportDetails, reportIndex, reportSearch, tasks } = app.services;
+  const { customers, reportDetails, reportIndex, reportSearch } = app.services;
 
   app.get('/reports', { schema: LIST_SCHEMA }, async (request, reply) => {
     const companyId = request.company.id;
@@ -33,22 +32,18 @@ export default async function reportRoutes(app) {
       exactMatch,
       customer,
       errors,
+      dateRanges: getDateRanges(request.company.timeZone),
     });
   });
 
-  app.get('/reports/:id', { schema: ID_PARAM }, async ({ company, params }, reply) => {
+  app.get('/reports/:id', { schema: DETAILS_SCHEMA }, async ({ company, params, query }, reply) => {
     const report = requireFound(await reportDetails.getReportWithRelated(company.id, params.id));
     const followUps = await reportSearch.listNewest(company.id, { report: report.id, only: 'followUps' }, 1);
-    return reply.renderPage('reports/report', { report, document: report.document, needsTask: followUps.length > 0 });
-  });
-
-  app.post('/reports/:id/follow-up', { schema: FOLLOW_UP_SCHEMA }, async ({ company, params, query }, reply) => {
-    const report = requireFound(await reportDetails.getReport(company.id, params.id));
-    const task = await tasks.createFollowUp(company, report);
-    return reply.redirectTo(query.returnTo, {
-      key: 'tasks.followUpCreated',
-      values: { name: task.customerName, due: formatDayAndClock(timestampIn(task.dueAt, company.timeZone)) },
-      link: { key: 'tasks.edit', url: `/office/tasks/${task.id}` },
+    return reply.renderPage('reports/report', {
+      report,
+      document: report.document,
+      needsTask: followUps.length > 0,
+      listUrl: query.returnTo ?? '/office/reports',
     });
   });
 }

@@ -14,3 +14,7 @@ export async function loadTechnicians({ server, company }) {
   const technicians = await server.services.technicians.list(company.id);
   return { technicians, technicianNames: Object.fromEntries(technicians.map(({ id, fullName }) => [id, fullName])) };
 }
+
+/** The signed-in company's report with the route's `id` parameter. */
+export const loadReport = async ({ server, company, params }) =>
+  requireFound(await server.services.reportDetails.getReport(company.id, params.id));

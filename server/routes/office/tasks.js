@@ -1,9 +1,18 @@
-import { formatClock } from '@fieldslip/rules';
+import { formatClock, formatDayAndClock } from '@fieldslip/rules';
 import { taskFields } from '../../forms/taskForm.js';
-import { getDefaultDueTime } from '../../services/office/tasks.js';
+import { getCustomerFields, getDefaultDueTime } from '../../services/office/tasks.js';
 import { timestampIn } from '../../services/zonedTimes.js';
-import { loadTechnicians, requireFound } from './requestHelpers.js';
-import { cursorProperties, ID_PARAM, NO_INPUT, objectSchema, optionalEnum, stringProperties, UUID } from './schemas.js';
+import { loadReport, loadTechnicians, requireFound } from './requestHelpers.js';
+import {
+  cursorProperties,
+  ID_PARAM,
+  LOCAL_URL,
+  NO_INPUT,
+  objectSchema,
+  optionalEnum,
+  stringProperties,
+  UUID,
+} from './schemas.js';
 
 const LIST_URL = '/office/tasks';
 const NOT_OPEN_FLASH = { key: 'tasks.noLongerOpen', tone: 'warning' };
@@ -15,11 +24,18 @@ const querystring = objectSchema({
   technician: { anyOf: [optionalEnum(['anyone']), UUID] },
   ...cursorProperties('^\\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'),
 });
+const FOLLOW_UP_SCHEMA = { ...ID_PARAM, querystring: objectSchema({ returnTo: { ...LOCAL_URL, default: '/office' } }) };
 
 function toFormValues(task, timeZone) {
-  const localDueAt = timestampIn(task.dueAt, timeZone);
+  const localDueAt = timestampIn(task.dueAt ?? getDefaultDueTime(timeZone), timeZone);
   return { ...task, dueDay: localDueAt.slice(0, 10), dueTime: formatClock(localDueAt) };
 }
+
+const buildCreatedFlash = (task, timeZone) => ({
+  key: 'tasks.created',
+  values: { name: task.customerName, due: formatDayAndClock(timestampIn(task.dueAt, timeZone)) },
+  link: { key: 'tasks.edit', url: `${LIST_URL}/${task.id}` },
+});
 
 export default async function taskRoutes(app) {
   const { tasks } = app.services;
@@ -32,15 +48,25 @@ export default async function taskRoutes(app) {
   });
 
   app.get('/tasks/new', { schema: NO_INPUT }, async (request, reply) => {
-    const { timeZone } = request.company;
-    const values = toFormValues({ dueAt: getDefaultDueTime(timeZone) }, timeZone);
+    const values = toFormValues({}, request.company.timeZone);
     return reply.renderPage('tasks/form', { ...(await loadTechnicians(request)), values });
+  });
+
+  app.get('/reports/:id/new-task', { schema: ID_PARAM }, async (request, reply) => {
+    const { document } = await loadReport(request);
+    const values = toFormValues(getCustomerFields(document), request.company.timeZone);
+    return reply.renderPage('tasks/form', { ...(await loadTechnicians(request)), values });
+  });
+
+  app.post('/reports/:id/follow-up', { schema: FOLLOW_UP_SCHEMA }, async (request, reply) => {
+    const task = await tasks.createFollowUp(request.company, await loadReport(request));
+    return reply.redirectTo(request.query.returnTo, buildCreatedFlash(task, request.company.timeZone));
   });
 
   app.post('/tasks/new', { schema: { body } }, async (request, reply) =>
     reply.handleForm('tasks/form', await loadTechnicians(request), async () => {
-      const { customerName } = await tasks.createTask(request.company, request.body);
-      return reply.redirectTo(LIST_URL, { key: 'tasks.created', values: { name: customerName } });
+      const task = await tasks.createTask(request.company, request.body);
+      return reply.redirectTo(LIST_URL, buildCreatedFlash(task, request.company.timeZone));
     }),
   );
 

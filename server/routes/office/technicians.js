@@ -5,13 +5,14 @@ const LIST_URL = '/office/technicians';
 const body = objectSchema({ fullName: STRING });
 
 export default async function technicianRoutes(app) {
-  const { technicians, tasks } = app.services;
+  const { numbering, technicians, tasks } = app.services;
 
   const loadTechnician = async ({ company, params }) => requireFound(await technicians.get(company.id, params.id));
 
   const loadListData = async (request) => ({
     ...(await loadTechnicians(request)),
     openTaskCounts: await tasks.countOpenTasks(request.company.id),
+    prefixes: await numbering.listPrefixes(request.company.id),
   });
 
   app.get('/technicians', { schema: NO_INPUT }, async (request, reply) =>

@@ -1,6 +1,7 @@
 import { createCustomers } from './customers.js';
 import { createErasurePlans } from './erasurePlans.js';
 import { createInvoicing } from './invoicing.js';
+import { createNumbering } from './numbering.js';
 import { createOverview } from './overview.js';
 import { createReportDetails } from './reportDetails.js';
 import { createReportIndex } from './reportIndex/index.js';
@@ -13,17 +14,19 @@ import { createTasks } from './tasks.js';
 export function createOfficeServices({ database, services: { erasure, technicians } }) {
   const reportIndex = createReportIndex({ database });
   const customers = createCustomers({ database });
+  const numbering = createNumbering({ database });
   const reportFilter = createReportFilter({ database, customers });
   const reportSearch = createReportSearch({ database, reportFilter });
 
   return {
     reportIndex,
     customers,
+    numbering,
     reportSearch,
     reportDetails: createReportDetails({ database }),
     invoicing: createInvoicing({ reportIndex, reportFilter }),
     tasks: createTasks({ database, technicians, reportIndex }),
-    overview: createOverview({ database, reportSearch }),
+    overview: createOverview({ database, numbering, reportSearch }),
     erasurePlans: createErasurePlans({ database, erasure, reportIndex, customers }),
     sessions: createSessions({ database }),
   };

@@ -8,6 +8,10 @@ const WAS_OPEN = `(state = 'open' OR state = 'replaced'
     SELECT FROM report_index AS newer WHERE newer.company_id = $companyId AND newer.visit_id = report_index.visit_id
       AND newer.revision > report_index.revision AND newer.entry_id <= $maxEntryId))`;
 
+// Setting the usual outcome in the same statement leaves `updateStates` few rows to write a second time.
+const PROVISIONAL_STATE = `
+  CASE WHEN state = 'replaced' THEN state WHEN $invoicedAt::timestamptz IS NULL THEN 'open' ELSE 'invoiced' END`;
+
 /**
  * Marks reports as invoiced. Reports marked together share one `invoicedAt`, which `undoMarking` takes. A report that
  * was replaced after the page was rendered is marked too, so that its correction becomes `changed` and not `open`.
@@ -17,8 +21,8 @@ export function createInvoicing({ reportIndex, reportFilter }) {
   const setInvoicedAt = (companyId, invoicedAt, where) =>
     reportIndex.runLocked(companyId, async ({ query }) => {
       const entries = await query(
-        `UPDATE report_index SET invoiced_at = $invoicedAt WHERE company_id = $companyId AND ${where.sql}
-         RETURNING visit_id AS "visitId"`,
+        `UPDATE report_index SET invoiced_at = $invoicedAt, state = ${PROVISIONAL_STATE}
+         WHERE company_id = $companyId AND ${where.sql} RETURNING visit_id AS "visitId"`,
         { ...where.bind, invoicedAt },
       );
       await updateStates(query, entries);

@@ -1,18 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { endOfDay } from 'date-fns/endOfDay';
-import { format } from 'date-fns/format';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { Op } from 'sequelize';
+import { getDateRanges } from './dateRanges.js';
 
 const MAX_TASK_ROWS = 12;
 const MAX_UNINVOICED_ROWS = 5;
 // The page shows "99+" instead of counting longer lists.
 const MAX_COUNTED_ROWS = 100;
-
-const SELECT_GAPS = `
-  SELECT prefix, technician_id AS "technicianId", lower(gap) AS first, upper(gap) - 1 AS last
-  FROM received_sequences, unnest(int4multirange(range_merge(sequences)) - sequences) AS gap
-  WHERE company_id = $companyId ORDER BY upper(sequences) - upper(gap), prefix LIMIT ${MAX_COUNTED_ROWS}`;
 
 const SELECT_MINUTES_BY_TECHNICIAN = `
   SELECT technicians.id, full_name AS "fullName", coalesce(sum(total_minutes), 0)::float8 AS minutes
@@ -22,7 +16,7 @@ const SELECT_MINUTES_BY_TECHNICIAN = `
   HAVING removed_at IS NULL OR sum(report_count) > 0 ORDER BY minutes DESC, ordinal`;
 
 /** The data of the overview page. No query here scans a company's reports. */
-export function createOverview({ database, reportSearch }) {
+export function createOverview({ database, numbering, reportSearch }) {
   const listOpenTasks = (companyId, dueAt, direction) =>
     database.Task.findAndCountAll({
       where: { companyId, status: 'open', dueAt },
@@ -31,12 +25,11 @@ export function createOverview({ database, reportSearch }) {
       raw: true,
     });
 
-  async function getMonthTotals(companyId, localNow) {
-    const period = format(localNow, 'yyyy-MM');
+  async function getMonthTotals(companyId, monthRange) {
+    const period = monthRange.from.slice(0, 7);
     const technicians = await database.select(SELECT_MINUTES_BY_TECHNICIAN, { companyId, period });
     return {
-      from: `${period}-01`,
-      to: format(lastDayOfMonth(localNow), 'yyyy-MM-dd'),
+      ...monthRange,
       minutes: technicians.reduce((sum, { minutes }) => sum + minutes, 0),
       technicians,
     };
@@ -53,8 +46,8 @@ export function createOverview({ database, reportSearch }) {
         reportSearch.getTotals(companyId, { invoicing: 'changed' }),
         reportSearch.listNewest(companyId, { only: 'followUps' }, MAX_COUNTED_ROWS),
         reportSearch.listNewest(companyId, { only: 'duplicates' }, MAX_COUNTED_ROWS),
-        database.select(SELECT_GAPS, { companyId }),
-        getMonthTotals(companyId, localNow),
+        numbering.listGaps(companyId, MAX_COUNTED_ROWS),
+        getMonthTotals(companyId, getDateRanges(timeZone, now).thisMonth),
       ],
     );
     return {

@@ -14,6 +14,14 @@ const DEFAULT_DUE_HOUR = 9;
 export const getDefaultDueTime = (timeZone) =>
   new Date(setHours(startOfDay(addBusinessDays(TZDate.tz(timeZone), 1)), DEFAULT_DUE_HOUR));
 
+/** The task fields that identify the customer and work site of a report `document`. */
+export const getCustomerFields = (document) => ({
+  customerName: document.customer.name,
+  address: document.siteAddress || document.customer.address,
+  vatNumber: document.customer.vatNumber || null,
+  phone: document.customer.phone || null,
+});
+
 const encodeCursor = ({ dueAt, id }) => `${dueAt.getTime()}_${id}`;
 
 function buildKeysetCondition(cursor, isAscending) {
@@ -100,10 +108,7 @@ export function createTasks({ database: { sequelize, Task, Technician }, technic
       const task = {
         ...where,
         technicianId,
-        customerName: document.customer.name,
-        address: document.siteAddress || document.customer.address,
-        vatNumber: document.customer.vatNumber || null,
-        phone: document.customer.phone || null,
+        ...getCustomerFields(document),
         workType: document.workType,
         dueAt: getDefaultDueTime(company.timeZone),
         notes: [document.number, document.case.title].filter(Boolean).join(': '),

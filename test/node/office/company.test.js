@@ -67,3 +67,7 @@ test('"Remove the logo" deletes it', async () => {
   await office.postForm('/office/company', { name: 'A', removeLogo: 'on' });
   assert.equal((await fetchLogo(office)).status, 404);
 });
+
+test('a form that comes back asks for its logo again', async () => {
+  assert.match((await submitCompany({ name: '', logo: await sampleLogo() })).text, /Choose the logo again/);
+});

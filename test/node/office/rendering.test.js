@@ -48,6 +48,8 @@ async function loadAllPages(language) {
     const page = await office.getPage(url);
     if (!page.headers.get('content-type').startsWith('text/html')) continue;
     pages.push(page);
+    // Following links on filtered lists would only enumerate combinations of filters.
+    if (url.includes('?')) continue;
     for (const link of page.html.querySelectorAll('a[href^="/office"]')) urls.add(link.getAttribute('href'));
   }
   return pages;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { photoEntry, sampleFiles } from '../../support/reportDocument.js';
 import { startServer } from '../../support/server.js';
-import { createTestOffice } from '../../support/testOffice.js';
+import { createTestOffice, getFieldValue, getFormAction } from '../../support/testOffice.js';
 
 const server = await startServer();
 after(server.stop);
@@ -35,6 +35,23 @@ test('a report links to the other visits of its case', async () => {
   const secondVisit = await office.uploadReport({ sequence: 2, case: firstVisit.case });
   const { html } = await office.getPage(`/office/reports/${firstVisit.id}`);
   assert.ok(html.querySelector(`a[href="/office/reports/${secondVisit.id}"]`));
+});
+
+test('the back link keeps the list’s filter after the report is marked as invoiced', async () => {
+  const office = await createTestOffice(server);
+  const { id } = await office.uploadReport();
+  const listPage = await office.searchReports({ q: 'λέβητας' });
+  const reportPage = await office.getPage(listPage.html.querySelector('tbody a').getAttribute('href'));
+  const { html } = await office.postForm(getFormAction(reportPage, '/office/invoicing'), { ids: id });
+  assert.equal(html.querySelector('.back-link').getAttribute('href'), listPage.path);
+});
+
+test('a new task for a report’s customer is prefilled', async () => {
+  const office = await createTestOffice(server);
+  const { id, customer } = await office.uploadReport();
+  const page = await office.getPage(`/office/reports/${id}/new-task`);
+  assert.equal(getFieldValue(page, 'customerName'), customer.name);
+  assert.equal(getFieldValue(page, 'vatNumber'), customer.vatNumber);
 });
 
 const UNUSUAL_DOCUMENTS = {

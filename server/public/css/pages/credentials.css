@@ -17,9 +17,11 @@
   justify-content: center;
   gap: 24px 40px;
 }
+
 .setup > div {
   flex: 1 1 20rem;
 }
+
 .setup-code {
   width: min(100%, 30rem);
   aspect-ratio: 1;

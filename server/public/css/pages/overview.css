@@ -2,11 +2,13 @@
   position: relative;
   align-items: center;
 }
+
 .quick-search .bi {
   position: absolute;
   left: 14px;
   color: var(--text-muted);
 }
+
 .quick-search input {
   padding-left: 40px;
 }
@@ -16,11 +18,13 @@
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: clamp(8px, 2vw, 16px);
 }
+
 @media (width >= 62rem) {
   .tiles {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 }
+
 .tile {
   display: grid;
   grid-row: span 3;
@@ -30,12 +34,15 @@
   color: var(--text);
   text-decoration: none;
 }
+
 .tile:hover {
   border-color: var(--primary);
 }
+
 .tile > span {
   grid-column: 1;
 }
+
 .tile .bi {
   display: grid;
   grid-area: 1 / 2 / span 3;
@@ -47,14 +54,17 @@
   color: var(--tone);
   font-size: 1.25rem;
 }
+
 @media (width < 36rem) {
   .tile .bi {
     display: none;
   }
 }
+
 .tile-name {
   font-weight: 500;
 }
+
 .tile-value {
   color: var(--tone);
   font-size: 2rem;
@@ -66,12 +76,14 @@
   gap: 14px;
   margin: 0;
 }
+
 .chart li {
   position: relative;
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;
   gap: 4px 12px;
 }
+
 .chart svg {
   grid-column: 1 / -1;
   width: 100%;

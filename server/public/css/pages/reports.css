@@ -2,27 +2,58 @@
 .filter-fields {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-items: end;
+  align-items: start;
   gap: 8px 12px;
 }
+
 .filters {
   padding-block: 12px 16px;
 }
+
 .filter-fields {
   grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
   margin-bottom: 8px;
 }
+
 @media (width >= 48rem) {
   .filters [open] summary {
     display: none;
   }
 }
+
 @media (width >= 75rem) {
   .filters {
     grid-template-columns: minmax(0, 1fr) 39rem auto;
+    padding-bottom: 4px;
   }
+
   .filter-fields {
     margin: 0;
+  }
+
+  /* The height of a field's label. */
+  .filters .actions {
+    margin-top: calc(0.9375lh + 4px);
+  }
+}
+
+.date-ranges {
+  margin-top: 4px;
+}
+
+.date-ranges a {
+  padding-inline: 8px;
+  color: var(--primary);
+  font-size: 0.875rem;
+}
+
+@media (width < 36rem) {
+  .tabs {
+    display: grid;
+    flex-grow: 1;
+    grid-template-columns: 1fr 1fr;
+    line-height: 1.2;
+    text-align: center;
   }
 }
 
@@ -31,6 +62,7 @@
   margin: 0;
   line-height: 1.3;
 }
+
 @media (width >= 62rem) {
   .totals {
     text-align: end;
@@ -40,6 +72,7 @@
 .is-replaced {
   color: var(--text-muted);
 }
+
 .is-replaced .cell-amount {
   font-weight: 400;
   text-decoration: line-through;

@@ -1,8 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import { sampleLogo } from '../../dev/samples/pictures.js';
 import { photoEntry, reportDocument, sampleFiles } from '../support/reportDocument.js';
 import { expect, test } from './support/fixtures.js';
-import { addTechnician, assignTask, createCompany, issueNewCode, openSection, signIn } from './support/office.js';
+import {
+  addTechnician,
+  assignTask,
+  createCompany,
+  downloadFile,
+  issueNewCode,
+  openSection,
+  signIn,
+} from './support/office.js';
 
 const COMPANY = { name: 'Ψυκτική Αιγαίου Ο.Ε.', vatNumber: '999000018', technicianName: 'Νίκος Δείγματος' };
 
@@ -38,9 +45,7 @@ test('office setup: the downloaded key signs in', async ({ page, server }) => {
   await page.getByLabel('Company name').fill(COMPANY.name);
   await page.getByLabel('First technician').fill(COMPANY.technicianName);
   await page.getByRole('button', { name: 'Create and get the QR code' }).click();
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Download the key' }).click();
-  const officeKey = await readFile(await (await downloadEvent).path(), 'utf8');
+  const officeKey = (await downloadFile(page, 'Download the key')).content.toString();
   await page.getByRole('button', { name: 'Sign out' }).click();
 
   await signIn(page, server.url, officeKey);

@@ -78,3 +78,14 @@ export async function assignTask(page, task) {
   await page.getByRole('button', { name: 'Create task' }).click();
   await expect(page.getByRole('status')).toContainText('was created');
 }
+
+/** Clicks a download link. Resolves to `{ fileName, content }`. */
+export async function downloadFile(page, linkName) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('link', { name: linkName }).click();
+  const download = await downloadEvent;
+  return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
+
+/** The number cells of the report list. */
+export const getNumberCells = (page) => page.getByRole('rowheader');

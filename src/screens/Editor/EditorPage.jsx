@@ -5,11 +5,16 @@ import Screen from '../Screen.jsx';
 import DiscardDialog from './DiscardDialog.jsx';
 import EditorFooter from './EditorFooter.jsx';
 import NoDraft from './NoDraft.jsx';
+import SaveErrorBanner from './SaveErrorBanner.jsx';
 import Sections from './Sections.jsx';
 import UnsavedGuard from './UnsavedGuard.jsx';
 
-// Keeps a field's first suggestions above the keyboard.
-const SCROLL_PROPS = { bottomOffset: 140 };
+const SCROLL_PROPS = {
+  // Keeps a field's first suggestions above the keyboard.
+  bottomOffset: 140,
+  // Otherwise closing the keyboard scrolls back to the last focused field, from anywhere in the form.
+  disableScrollOnKeyboardHide: true,
+};
 
 export default function EditorPage() {
   const { t } = useTranslation();
@@ -27,6 +32,7 @@ export default function EditorPage() {
         actions={[
           { icon: 'trash-can-outline', label: t('editor.discard.action'), onPress: () => setIsDiscarding(true) },
         ]}
+        banner={<SaveErrorBanner />}
         footer={<EditorFooter />}
         scrollRef={scroller}
         scrollProps={SCROLL_PROPS}

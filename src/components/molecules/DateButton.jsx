@@ -2,23 +2,26 @@ import { formatDay } from '@fieldslip/rules';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
-import { DatePickerModal } from 'react-native-paper-dates';
 import { radius, spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
 import Icon from '../atoms/Icon.jsx';
+import CalendarDialog from './CalendarDialog.jsx';
 
 /** A day such as '2027-01-07', shaped like a text field, that opens a calendar. */
 export default function DateButton({ label, value, onChange, disabled, style }) {
-  const { i18n } = useTranslation();
   const { colors } = useTheme();
   const [isPicking, setIsPicking] = useState(false);
 
-  function confirm({ date }) {
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  function selectDate(date) {
     setIsPicking(false);
-    if (date) onChange(formatISO(date, { representation: 'date' }));
+    onChange(formatISO(date, { representation: 'date' }));
   }
 
   return (
@@ -28,7 +31,7 @@ export default function DateButton({ label, value, onChange, disabled, style }) 
         aria-label={`${label} ${formatDay(value)}`}
         borderless
         disabled={disabled}
-        onPress={() => setIsPicking(true)}
+        onPress={openPicker}
         style={[styles.button, { borderColor: disabled ? colors.outlineVariant : colors.outline }]}
       >
         <View style={layout.row}>
@@ -37,17 +40,10 @@ export default function DateButton({ label, value, onChange, disabled, style }) 
         </View>
       </TouchableRipple>
       {isPicking && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={i18n.language}
-          label={label}
+        <CalendarDialog
+          title={label}
           date={parseISO(value)}
-          startWeekOnMonday
-          // Typed dates would be month first in English, unlike every other date in the app.
-          inputEnabled={false}
-          allowEditing={false}
-          onConfirm={confirm}
+          onSelect={selectDate}
           onDismiss={() => setIsPicking(false)}
         />
       )}

@@ -1,10 +1,10 @@
 import { getIn } from 'formik';
 import { useAnchor, useErrorText, useForm, useFormSlice, useIsLocked } from './formContext.js';
 
-/** Binds a text field to the value at `path`. The keyboard's Next key moves on to the field at `next`. */
-export default function useFormField(path, { next, onTyped, onLeave }) {
+/** Returns the TextField props that bind it to the form value at `path`. `onBlur` receives that value. */
+export default function useFormField(path, { onChange, onBlur }) {
   const form = useForm();
-  // A removed row's fields are asked once more before they go.
+  // The selector runs once more after its row is removed, when `path` no longer resolves.
   const value = useFormSlice(({ values }) => getIn(values, path, ''));
   const readOnly = useIsLocked();
 
@@ -13,21 +13,18 @@ export default function useFormField(path, { next, onTyped, onLeave }) {
     value,
     error: useErrorText(path),
     readOnly,
-    onFocus: () => readOnly || form.setState({ activePath: path }),
+    onFocus() {
+      if (!readOnly) form.setState({ activePath: path });
+    },
     onChangeText(text) {
       form.type(path, text);
-      onTyped?.();
+      onChange?.();
     },
     onBlur() {
-      onLeave?.(value);
+      onBlur?.(value);
       form.save();
-      // An empty field is only pointed out when a step needs it: people fill a report in any order.
+      // Fields are filled in any order, so an empty one is validated only by a step that requires it.
       if (value) form.check([path]);
     },
-    ...(next && {
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.anchors.focus(next),
-    }),
   };
 }

@@ -5,61 +5,76 @@ import useServices from '../useServices.js';
 import { replacesTyping, withRegistryAnswer } from './customerChanges.js';
 import { useForm, useFormSlice } from './formContext.js';
 
+const getVatNumber = ({ customer }) => normalizeVat(customer.vatNumber);
+
+/** A result expires when its VAT number changes, its customer is picked, or a field that it filled is edited. */
+function isResultCurrent({ vatNumber, customer, filledValues }, values) {
+  if (filledValues) return values.customer === filledValues.customer && values.siteAddress === filledValues.siteAddress;
+  return getVatNumber(values) === vatNumber && values.customerId !== customer?.id;
+}
+
 /**
- * Finds who a VAT number belongs to: on this phone first, then in the registry. `status` is 'blank', 'searching',
- * 'known' (with the `customer`), 'filled' (with `undo`, if typing was replaced) or 'unavailable'.
+ * Looks the form's VAT number up among the phone's customers, then in the registry. `status` is 'blank', 'searching',
+ * 'known' (with `customer`), 'filled' (with `isAddressMoved`, and `undoFill` if typed text was replaced) or
+ * 'unavailable'.
  */
 export default function useVatLookup() {
   const { customers, sync } = useServices();
   const navigation = useNavigation();
   const form = useForm();
-  const [outcome, setOutcome] = useState({});
-  const latestQuestion = useRef(null);
-  const current = () => form.getState().values;
-  const vatOf = ({ customer }) => normalizeVat(customer.vatNumber);
+  const [result, setResult] = useState({});
+  const latestRequestId = useRef(0);
+  const lastRegistryAddress = useRef(null);
+  const isCurrent = useFormSlice(({ values }) => isResultCurrent(result, values));
+  const getValues = () => form.getState().values;
 
-  // An outcome is about one number, and what it filled in can be undone only until that is edited.
-  const isCurrent = useFormSlice(({ values }) =>
-    outcome.after
-      ? values.customer === outcome.after.customer && values.siteAddress === outcome.after.siteAddress
-      : vatOf(values) === outcome.vat && values.customerId !== outcome.customer?.id,
-  );
+  function fillCustomer(customerAtRequest, business) {
+    const previousValues = getValues();
+    const { customer, siteAddress } = previousValues;
+    const filledValues = withRegistryAnswer(previousValues, customerAtRequest, business);
+    // An address from the previous lookup belongs to another business, so it is not a work site.
+    if (customer.address === lastRegistryAddress.current) filledValues.siteAddress = siteAddress;
+    lastRegistryAddress.current = business.address;
+    form.update(() => filledValues);
 
-  function fillIn(asked, answer) {
-    const before = current();
-    const after = withRegistryAnswer(before, asked, answer);
-    form.update(() => after);
-    const undo = () =>
-      form.update((values) => ({ ...values, customer: before.customer, siteAddress: before.siteAddress }));
-    return { status: 'filled', after, undo: replacesTyping(before, after) && undo };
+    const undoFill = () => form.update((values) => ({ ...values, customer, siteAddress }));
+    return {
+      status: 'filled',
+      filledValues,
+      isAddressMoved: filledValues.siteAddress !== siteAddress,
+      undoFill: replacesTyping(previousValues, filledValues) ? undoFill : undefined,
+    };
   }
 
-  async function lookUp({ inRegistry = false } = {}) {
-    const { customer: asked, customerId } = current();
-    const question = { vat: vatOf(current()) };
-    const { vat } = question;
-    if (!vat) return setOutcome({ vat, status: 'blank' });
-    if (!isValidVat(vat)) return form.check(['customer.vatNumber']);
+  async function lookUpVat({ skipLocal = false } = {}) {
+    const { customer: customerAtRequest, customerId } = getValues();
+    const vatNumber = getVatNumber(getValues());
+    if (!vatNumber) return setResult({ vatNumber, status: 'blank' });
+    if (!isValidVat(vatNumber)) return form.check(['customer.vatNumber']);
 
-    latestQuestion.current = question;
-    const conclude = (result) => latestQuestion.current === question && setOutcome({ vat, ...result });
-    const isStillWanted = () =>
-      latestQuestion.current === question && vatOf(current()) === vat && navigation.isFocused();
-    conclude({ status: 'searching' });
+    latestRequestId.current += 1;
+    const requestId = latestRequestId.current;
+    const isLatestRequest = () => latestRequestId.current === requestId;
+    const publishResult = (fields) => isLatestRequest() && setResult({ vatNumber, ...fields });
+
+    publishResult({ status: 'searching' });
     try {
-      const customer = !inRegistry && (await customers.findByVat(form.companyId, vat));
-      if (customer && customer.id !== customerId) return conclude({ status: 'known', customer });
-      const answer = await sync.lookupVat(vat);
-      return conclude(isStillWanted() && fillIn(asked, answer));
+      const customer = skipLocal ? null : await customers.findByVat(form.companyId, vatNumber);
+      if (customer && customer.id !== customerId) return publishResult({ status: 'known', customer });
+      const business = await sync.lookupVat(vatNumber);
+      const isStale = !isLatestRequest() || getVatNumber(getValues()) !== vatNumber || !navigation.isFocused();
+      return publishResult(isStale ? {} : fillCustomer(customerAtRequest, business));
     } catch {
-      return conclude({ status: 'unavailable' });
+      return publishResult({ status: 'unavailable' });
     }
   }
 
-  function lookUpIfNameless() {
-    const isAnswered = isCurrent && outcome.vat === vatOf(current());
-    if (!isAnswered && !current().customer.name.trim() && isValidVat(vatOf(current()))) lookUp();
+  function lookUpVatIfNameEmpty() {
+    const values = getValues();
+    const vatNumber = getVatNumber(values);
+    const hasResult = isCurrent && result.vatNumber === vatNumber;
+    if (!hasResult && !values.customer.name.trim() && isValidVat(vatNumber)) lookUpVat();
   }
 
-  return { ...(isCurrent && outcome), lookUp, lookUpIfNameless };
+  return { ...(isCurrent && result), lookUpVat, lookUpVatIfNameEmpty };
 }

@@ -2,6 +2,7 @@ import { formatClock } from '@fieldslip/rules';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/atoms/Button.jsx';
 import IconButton from '../../components/atoms/IconButton.jsx';
+import Notice from '../../components/molecules/Notice.jsx';
 import SignatureSlot from '../../components/organisms/SignatureSlot.jsx';
 import { KEYBOARDS } from '../../core/keyboards.js';
 import { useErrorText, useFormSlice, useIsLocked } from '../../hooks/editor/formContext.js';
@@ -36,12 +37,18 @@ function Signer({ role, step }) {
 export default function SignaturesSection() {
   const { t } = useTranslation();
   const { customer, technician, shareUnsigned } = useSigningSteps();
+  const remarks = useFormSlice(({ draft }) => draft.customerRemarks.trim());
   const isLocked = useIsLocked();
 
   return (
     <FormSection name="signatures" icon="signature-freehand">
       <FormField path="technicianName" label={t('editor.signatures.technicianName')} {...KEYBOARDS.name} />
       <Signer role="technician" step={technician} />
+      {Boolean(remarks) && (
+        <Notice icon="comment-text-outline" title={t('editor.signatures.remarks')}>
+          {remarks}
+        </Notice>
+      )}
       <Signer role="customer" step={customer} />
       {!isLocked && (
         <Button

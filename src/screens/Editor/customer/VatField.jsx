@@ -7,39 +7,39 @@ import useVatLookup from '../../../hooks/editor/useVatLookup.js';
 import FormField from '../FormField.jsx';
 import CustomerList from './CustomerList.jsx';
 
-const SAID_AS_HELP = ['blank', 'searching', 'known'];
+const HELP_TEXT_STATUSES = ['blank', 'searching', 'known'];
 
-const spinner = ({ color }) => <ActivityIndicator aria-hidden color={color} />;
+const renderSpinner = ({ color }) => <ActivityIndicator aria-hidden color={color} />;
 
 export default function VatField(props) {
   const { t } = useTranslation();
-  const { customer, undo, lookUp, lookUpIfNameless, ...lookup } = useVatLookup();
+  const { customer, isAddressMoved, undoFill, lookUpVat, lookUpVatIfNameEmpty, ...lookup } = useVatLookup();
   const status = useIsLocked() ? null : lookup.status;
 
   return (
     <>
       <FormField
         {...props}
-        help={SAID_AS_HELP.includes(status) ? t(`editor.lookup.${status}`) : undefined}
+        help={HELP_TEXT_STATUSES.includes(status) ? t(`editor.lookup.${status}`) : undefined}
         action={{
-          icon: status === 'searching' ? spinner : 'magnify',
+          icon: status === 'searching' ? renderSpinner : 'magnify',
           label: t('editor.lookup.action'),
-          onPress: lookUp,
+          onPress: lookUpVat,
         }}
-        onTyped={lookUpIfNameless}
+        onChange={lookUpVatIfNameEmpty}
       />
       {status === 'known' && (
         <>
           <CustomerList customers={[customer]} />
-          <Button kind="text" onPress={() => lookUp({ inRegistry: true })}>
+          <Button kind="text" onPress={() => lookUpVat({ skipLocal: true })}>
             {t('editor.lookup.inRegistry')}
           </Button>
         </>
       )}
       {status === 'unavailable' && <Notice tone="warning">{t('editor.lookup.unavailable')}</Notice>}
       {status === 'filled' && (
-        <Notice tone="success" action={undo && { label: t('common.undo'), onPress: undo }}>
-          {t('editor.lookup.filled')}
+        <Notice tone="success" action={undoFill && { label: t('common.undo'), onPress: undoFill }}>
+          {t(isAddressMoved ? 'editor.lookup.filledAndMoved' : 'editor.lookup.filled')}
         </Notice>
       )}
     </>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import PhotoTile from '../../../components/organisms/PhotoTile.jsx';
 import { useAnchor, useErrorText, useIsLocked } from '../../../hooks/editor/formContext.js';
 import useRows from '../../../hooks/editor/useRows.js';
@@ -11,17 +11,22 @@ function DraftPhoto({ photo, index, onOpen }) {
   const { remove } = useRows('photos');
   const isLocked = useIsLocked();
   const captionPath = `photos[${index}].caption`;
-  const words = (key) => t(`editor.photos.${key}`, { position: index + 1 });
+  const getLabel = (key) => t(`editor.photos.${key}`, { position: index + 1 });
+
+  function openPhoto() {
+    Keyboard.dismiss();
+    onOpen(index);
+  }
 
   return (
     <View ref={useAnchor(captionPath)} collapsable={false} style={styles.cell}>
       <PhotoTile
         uri={useFileUri(photo.printPath)}
-        label={words('open')}
+        label={getLabel('open')}
         caption={photo.caption}
         error={useErrorText(captionPath)}
-        removeLabel={words('remove')}
-        onOpen={() => onOpen(index)}
+        removeLabel={getLabel('remove')}
+        onOpen={openPhoto}
         onRemove={isLocked ? undefined : () => remove(photo.id)}
       />
     </View>

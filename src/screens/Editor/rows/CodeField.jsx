@@ -37,7 +37,7 @@ export default function CodeField({ list, rowId, ...props }) {
         autoCapitalize="characters"
         autoCorrect={false}
         action={{ icon: 'barcode-scan', label, onPress: open }}
-        onLeave={fillName}
+        onBlur={fillName}
         {...props}
       />
       {isScanning && (

@@ -41,17 +41,20 @@ function HistoryLink({ id }) {
   );
 }
 
+const getSummary = ({ model, serial }) => ({ title: model, detail: serial });
+
 function EquipmentRow({ id, index }) {
   const { t } = useTranslation();
-  const field = (name) => ({ path: `equipment[${index}].${name}`, label: t(`editor.equipment.${name}`) });
-  const [model, serial] = ['model', 'serial'].map(field);
+  const getFieldProps = (name) => ({ path: `equipment[${index}].${name}`, label: t(`editor.equipment.${name}`) });
+  const [model, serial] = ['model', 'serial'].map(getFieldProps);
 
   return (
     <RowFrame
       list="equipment"
       id={id}
       index={index}
-      lead={<FormField {...model} autoCorrect={false} next={serial.path} />}
+      getSummary={getSummary}
+      firstField={<FormField {...model} autoCorrect={false} next={serial.path} />}
     >
       <WhileTyping path={model.path}>
         <ModelSuggestions id={id} path={model.path} />

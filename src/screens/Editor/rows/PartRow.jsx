@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ErrorText from '../../../components/atoms/ErrorText.jsx';
 import SuggestionList from '../../../components/molecules/SuggestionList.jsx';
 import { spacing } from '../../../core/theme.js';
@@ -12,6 +12,10 @@ import FormField from '../FormField.jsx';
 import WhileTyping from '../WhileTyping.jsx';
 import CodeField from './CodeField.jsx';
 import RowFrame from './RowFrame.jsx';
+
+// In dp at font scale 1. With larger text, the quantity wraps to its own line.
+const CODE_MIN_WIDTH = 140;
+const QUANTITY_WIDTH = 108;
 
 function PartSuggestions({ id, path }) {
   const { t } = useTranslation();
@@ -27,25 +31,40 @@ function PartSuggestions({ id, path }) {
   );
 }
 
+const getSummary = ({ description, code, quantity }) => ({ title: description, detail: code, quantity });
+
 function PartRow({ id, index }) {
   const { t } = useTranslation();
-  const field = (name) => ({ path: `parts[${index}].${name}`, label: t(`editor.parts.${name}`) });
-  const [description, code, quantity] = ['description', 'code', 'quantity'].map(field);
+  const { fontScale } = useWindowDimensions();
+  const getFieldProps = (name) => ({ path: `parts[${index}].${name}`, label: t(`editor.parts.${name}`) });
+  const [description, code, quantity] = ['description', 'code', 'quantity'].map(getFieldProps);
   const quantityError = useErrorText(quantity.path);
 
   return (
-    <RowFrame list="parts" id={id} index={index} lead={<FormField {...description} next={code.path} />}>
+    <RowFrame
+      list="parts"
+      id={id}
+      index={index}
+      getSummary={getSummary}
+      firstField={<FormField {...description} next={code.path} />}
+    >
       <WhileTyping path={description.path}>
         <PartSuggestions id={id} path={description.path} />
       </WhileTyping>
-      <View style={styles.pair}>
-        <CodeField {...code} list="parts" rowId={id} next={quantity.path} style={layout.fill} />
+      <View style={layout.wrap}>
+        <CodeField
+          {...code}
+          list="parts"
+          rowId={id}
+          next={quantity.path}
+          style={{ flexGrow: 1, flexBasis: CODE_MIN_WIDTH * fontScale }}
+        />
         <FormField
           {...quantity}
           inputMode="decimal"
           selectTextOnFocus
-          error={Boolean(quantityError)}
-          style={styles.quantity}
+          hideErrorText
+          style={{ width: QUANTITY_WIDTH * fontScale }}
         />
       </View>
       <ErrorText style={styles.error}>{quantityError}</ErrorText>
@@ -56,7 +75,5 @@ function PartRow({ id, index }) {
 export default memo(PartRow);
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: spacing.sm },
-  quantity: { width: 108 },
   error: { marginTop: -spacing.sm, textAlign: 'right' },
 });

@@ -1,58 +1,77 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Button from '../../../components/atoms/Button.jsx';
 import ErrorText from '../../../components/atoms/ErrorText.jsx';
 import ClockPicker from '../../../components/molecules/ClockPicker.jsx';
 import DateButton from '../../../components/molecules/DateButton.jsx';
 import { spacing } from '../../../core/theme.js';
+import { momentOf } from '../../../helpers/moments.js';
 import { useFormSlice, useIsLocked } from '../../../hooks/editor/formContext.js';
 import useMoment from '../../../hooks/editor/useMoment.js';
+import useDevice from '../../../hooks/useDevice.js';
 import layout from '../../../styles/layout.js';
 import FormField from '../FormField.jsx';
 
-export default function MomentField({ name }) {
+// In dp at font scale 1. With larger text, the time wraps to its own line.
+const TIME_MIN_WIDTH = 124;
+
+export default function MomentField({ name, next }) {
   const { t } = useTranslation();
+  const device = useDevice();
+  const { fontScale } = useWindowDimensions();
   const { date, time, setNow, typeTime, pickTime, tidyTime, pickDate } = useMoment(name);
   const isLocked = useIsLocked();
   const [isPicking, setIsPicking] = useState(false);
   const path = `${name}.time`;
-  const problem = useFormSlice(({ shownErrors }) => shownErrors[path]);
-  const words = (key) => t(`editor.times.${name}.${key}`);
+  const errorKey = useFormSlice(({ shownErrors }) => shownErrors[path]);
+  const getLabel = (key) => t(`editor.times.${name}.${key}`);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
 
   return (
     <View style={styles.moment}>
       <View style={layout.row}>
         <Text variant="titleSmall" style={layout.fill}>
-          {words('title')}
+          {getLabel('title')}
         </Text>
         {!isLocked && (
-          <Button kind="text" icon="clock-fast" aria-label={words('now')} onPress={setNow} style={styles.now}>
+          <Button kind="text" icon="clock-fast" aria-label={getLabel('now')} onPress={setNow} style={styles.now}>
             {t('editor.times.now')}
           </Button>
         )}
       </View>
       <View style={layout.wrap}>
-        <DateButton label={words('date')} value={date} disabled={isLocked} onChange={pickDate} style={styles.date} />
+        <DateButton label={getLabel('date')} value={date} disabled={isLocked} onChange={pickDate} style={styles.date} />
         <FormField
           path={path}
-          aria-label={words('time')}
+          next={next}
+          label={t('editor.times.time')}
+          aria-label={getLabel('time')}
           placeholder={t('editor.times.placeholder')}
           inputMode="decimal"
           selectTextOnFocus
-          // The message goes under the whole row, where it has room.
-          error={Boolean(problem)}
-          action={{ icon: 'clock-outline', label: words('pick'), onPress: () => setIsPicking(true) }}
+          hideErrorText
+          action={{ icon: 'clock-outline', label: getLabel('pick'), onPress: openPicker }}
           onChangeText={typeTime}
-          onLeave={tidyTime}
-          style={styles.time}
+          onBlur={tidyTime}
+          style={{ flexGrow: 1, flexBasis: TIME_MIN_WIDTH * fontScale }}
         />
       </View>
-      {/* Times the wrong way round have their own banner. */}
-      <ErrorText>{problem && problem !== 'departureBeforeArrival' && t(`validation.${problem}`)}</ErrorText>
+      {/* VisitTotal renders the departureBeforeArrival error. */}
+      <ErrorText>{errorKey && errorKey !== 'departureBeforeArrival' && t(`validation.${errorKey}`)}</ErrorText>
       {isPicking && (
-        <ClockPicker label={words('time')} time={time} onPick={pickTime} onClose={() => setIsPicking(false)} />
+        <ClockPicker
+          label={getLabel('time')}
+          time={time}
+          defaultTime={momentOf(device.now()).time}
+          onPick={pickTime}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </View>
   );
@@ -60,7 +79,6 @@ export default function MomentField({ name }) {
 
 const styles = StyleSheet.create({
   moment: { gap: spacing.xs },
-  now: { marginTop: -spacing.sm, marginBottom: -spacing.xs, marginRight: -spacing.sm },
-  date: { flexGrow: 1 },
-  time: { flexGrow: 1, flexBasis: 124 },
+  now: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  date: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import VisitTotal from './VisitTotal.jsx';
 export default function TimesSection() {
   return (
     <FormSection name="times" icon="clock-outline">
-      <MomentField name="arrival" />
+      <MomentField name="arrival" next="departure.time" />
       <MomentField name="departure" />
       <VisitTotal />
     </FormSection>

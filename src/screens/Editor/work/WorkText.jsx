@@ -11,6 +11,8 @@ export default function WorkText({ path, dictation }) {
   const { colors } = useTheme();
   const isLocked = useIsLocked();
   const { isListening, partial, problem } = dictation.path === path && !isLocked ? dictation : {};
+  // The user can grant the permission in the system settings and return to this screen.
+  const isProblemResolved = problem === 'denied' && dictation.isAvailable;
   const onPress = () => dictation.toggle(path);
   const microphone = isListening
     ? { icon: 'stop-circle', label: t('editor.dictation.stop'), color: colors.danger, onPress }
@@ -23,21 +25,22 @@ export default function WorkText({ path, dictation }) {
         label={t(`editor.work.${path}`)}
         multiline
         scrollEnabled={false}
+        hideErrorText={isListening}
         action={microphone}
-        contentStyle={[styles.area, !isLocked && styles.roomy]}
+        contentStyle={!isLocked && styles.editableContent}
       />
       {isListening && (
         <Notice icon="waveform" title={t(`editor.dictation.listening.${dictation.language}`)}>
           {partial || t('editor.dictation.speak')}
         </Notice>
       )}
-      {Boolean(problem) && <Notice tone="warning">{t(`editor.dictation.problem.${problem}`)}</Notice>}
+      {Boolean(problem) && !isProblemResolved && (
+        <Notice tone="warning">{t(`editor.dictation.problem.${problem}`)}</Notice>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // A phone's text area grows with its text by itself; a browser's needs telling.
-  area: { fieldSizing: 'content' },
-  roomy: { minHeight: 104 },
+  editableContent: { minHeight: 104 },
 });

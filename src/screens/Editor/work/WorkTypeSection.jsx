@@ -2,6 +2,7 @@ import { WORK_TYPES } from '@fieldslip/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChoiceChip from '../../../components/atoms/ChoiceChip.jsx';
+import { spacing } from '../../../core/theme.js';
 import { useForm, useFormSlice, useIsLocked } from '../../../hooks/editor/formContext.js';
 import layout from '../../../styles/layout.js';
 import FormSection from '../FormSection.jsx';
@@ -41,5 +42,5 @@ export default function WorkTypeSection() {
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: '48.5%' },
+  chip: { minWidth: '48.4%', paddingLeft: spacing.sm, paddingRight: spacing.xs },
 });

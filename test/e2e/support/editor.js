@@ -30,6 +30,15 @@ const SIGNABLE = {
   technicianName: 'Sample Technician',
 };
 
+/** Returns `partCount` valid rows for `reopenWithParts`. */
+export const createParts = (partCount) =>
+  Array.from({ length: partCount }, (_, index) => ({
+    id: `part-${index}`,
+    description: `Copper fitting ${index + 1}`,
+    code: `CF-${1001 + index}`,
+    quantity: '2',
+  }));
+
 /** The report editor on a phone: its controls, and the steps that a technician takes in it. */
 export function editorOn(phone, language = 'en') {
   const t = i18n.getFixedT(language);
@@ -48,10 +57,13 @@ export function editorOn(phone, language = 'en') {
 
   async function addRow(list, fields = {}) {
     await section(list).waitFor();
-    const added = row(list, (await field(list === 'parts' ? 'description' : 'model').count()) + 1);
+    const rowCount = await section(list)
+      .getByRole('group', { name: t(`editor.${list}.row`, { position: '' }) })
+      .count();
+    const newRow = row(list, rowCount + 1);
     await button(`${list}.add`).click();
-    await type(fields, added);
-    return added;
+    await type(fields, newRow);
+    return newRow;
   }
 
   async function choosePhotos(files, source = 'gallery') {
@@ -71,6 +83,20 @@ export function editorOn(phone, language = 'en') {
     for (const name of colleagues) await named('checkbox', name).click();
   }
 
+  async function closeDraft() {
+    await named('button', t('common.back')).click();
+    await expect(heading).toBeHidden();
+  }
+
+  /** Opens the first draft that Home lists. */
+  async function reopenDraft() {
+    await phone
+      .getByRole('button', { name: t('common.report.draft') })
+      .first()
+      .click();
+    await section('signatures').waitFor();
+  }
+
   return {
     button,
     field,
@@ -79,7 +105,10 @@ export function editorOn(phone, language = 'en') {
     heading,
     addRow,
     choosePhotos,
+    closeDraft,
+    reopenDraft,
     enter,
+    undoButton: named('button', t('common.undo')),
     total: section('times').getByRole('status').first(),
     suggestions: named('group', t('editor.suggestions')).getByRole('button'),
 
@@ -87,6 +116,13 @@ export function editorOn(phone, language = 'en') {
     async startNew() {
       await named('button', t('home.newReport')).click();
       await field('name').waitFor();
+    },
+
+    /** Closes the draft, replaces its stored `parts` and opens it again, which is faster than typing a long list. */
+    async reopenWithParts(parts) {
+      await closeDraft();
+      await phone.sql(`UPDATE drafts SET form = json_set(form, '$.parts', json(?))`, [JSON.stringify(parts)]);
+      await reopenDraft();
     },
 
     /** Enters all that signing needs, and whatever else is given. */

@@ -7,8 +7,7 @@ export function columnOf(reference) {
   return column - 1;
 }
 
+/** Leaves `cells` sparse, because padding every row up to a distant column is slow. */
 export function putCell(cells, column, text) {
-  if (text === '' || column >= MOST_COLUMNS) return;
-  while (cells.length < column) cells.push('');
-  cells[column] = text;
+  if (text !== '' && column < MOST_COLUMNS) cells[column] = text;
 }

@@ -8,7 +8,7 @@ const LONGEST_HEADING = 200;
 const headingKey = (text) =>
   text.length > LONGEST_HEADING ? '' : foldText(text).replace(/\([^()]*\)|[^\p{L}\p{N}]/gu, '');
 
-const keysOf = (cells) => cells.slice(0, MOST_COLUMNS).map(headingKey);
+const getHeadingKeys = (cells) => Array.from(cells.slice(0, MOST_COLUMNS), (text = '') => headingKey(text));
 
 /** Recognises the row of headings. `columns` is as `readTable` takes it. */
 export function createHeadings(columns) {
@@ -21,7 +21,7 @@ export function createHeadings(columns) {
   let fewestMissing = required;
 
   function isHeader(cells) {
-    const present = keysOf(cells);
+    const present = getHeadingKeys(cells);
     const missing = required.filter(({ keys }) => !keys.some((key) => present.includes(key)));
     if (missing.length < fewestMissing.length) fewestMissing = missing;
     return missing.length === 0;
@@ -29,7 +29,7 @@ export function createHeadings(columns) {
 
   /** `[field, column]` for each field, by its best heading in this row; the column is -1 where it has none. */
   function placesIn(cells) {
-    const present = keysOf(cells);
+    const present = getHeadingKeys(cells);
     return wanted.map(({ field, keys }) => {
       const key = keys.find((candidate) => present.includes(candidate));
       const column = present.indexOf(key);

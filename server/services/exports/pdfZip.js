@@ -1,27 +1,22 @@
 import { readFile } from 'node:fs/promises';
-import { Readable } from 'node:stream';
 import { fileNamePart } from '@fieldslip/rules';
-import { makeZip } from 'client-zip';
+import { createZipStream } from './zipStream.js';
 
-async function* entriesOf(reports, files) {
-  const holders = new Map();
+async function* readPdfFiles(reports, files) {
+  const occurrencesByNumber = new Map();
   for await (const report of reports) {
     const { number, customer, signedAt } = report.document;
-    // Two reports can hold one number, and most disks ignore letter case.
+    // Two reports can have the same number, and most file systems are case-insensitive.
     const key = fileNamePart(number).split(' ')[0].normalize().toLowerCase();
-    const holder = (holders.get(key) ?? 0) + 1;
-    holders.set(key, holder);
+    const occurrence = (occurrencesByNumber.get(key) ?? 0) + 1;
+    occurrencesByNumber.set(key, occurrence);
     yield {
-      name: `${fileNamePart(number)}${holder > 1 ? ` #${holder}` : ''} ${fileNamePart(customer.name)}.pdf`,
-      lastModified: new Date(signedAt.slice(0, 16)),
-      input: await readFile(files.pdfPath(report)),
+      name: `${fileNamePart(number)}${occurrence > 1 ? ` #${occurrence}` : ''} ${fileNamePart(customer.name)}.pdf`,
+      modifiedAt: new Date(signedAt.slice(0, 16)),
+      content: await readFile(files.pdfPath(report)),
     };
   }
 }
 
-/**
- * The PDFs of `reports` as one zip stream, each named for its number and customer. yazl, which zips the workbooks,
- * slows with the square of the number of files.
- */
-export const pdfZipStream = (reports, files) =>
-  Readable.from(makeZip(entriesOf(reports, files)), { objectMode: false });
+/** Streams the PDFs of `reports` as one zip, each named by its number and customer. */
+export const pdfZipStream = (reports, files) => createZipStream(readPdfFiles(reports, files));

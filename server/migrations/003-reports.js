@@ -46,7 +46,7 @@ export const up = ({ run }) =>
         RAISE 'This report was erased' USING ERRCODE = 'FS001';
       END IF;
       INSERT INTO storage_counters AS counter
-        SELECT company_id, pg_backend_pid() % 32, sum(bytes) FROM added GROUP BY company_id
+        SELECT company_id, pg_backend_pid() % 32, sum(bytes) FROM added GROUP BY company_id ORDER BY company_id
         ON CONFLICT (company_id, slot) DO UPDATE SET bytes = counter.bytes + excluded.bytes;
       RETURN NULL;
     END $$;

@@ -3,6 +3,8 @@ import { access, constants, mkdir, open, readdir, stat, unlink, writeFile } from
 import { join } from 'node:path';
 import { LIMITS } from '@fieldslip/rules';
 import { OperatorError } from '../OperatorError.js';
+import { batchCalls } from './batching.js';
+import { createSyncedFile } from './syncedFile.js';
 
 const SHARDS = Array.from({ length: 256 }, (_, shard) => shard.toString(16).padStart(2, '0'));
 
@@ -10,12 +12,20 @@ function unlessMissing(error) {
   if (error.code !== 'ENOENT') throw error;
 }
 
-const syncAndClose = (handle) => handle.sync().finally(() => handle.close());
+/** The key's first two digits select its directory. Uploads within one second share it, and thus its fsync. */
+const createFileKey = () => SHARDS[Math.floor(Date.now() / 1000) % SHARDS.length] + randomUUID().slice(2);
 
-async function syncFolder(path) {
-  // Windows cannot sync a folder.
-  if (process.platform !== 'win32') await syncAndClose(await open(path));
+async function syncDirectory(path) {
+  // Windows cannot sync a directory.
+  if (process.platform === 'win32') return;
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
 }
+
+const syncDirectoryInBatch = batchCalls(async (paths) => {
+  await Promise.all([...new Set(paths)].map(syncDirectory));
+  return paths;
+});
 
 /**
  * Reports' PDFs and photos. Each upload writes under a random key of its own, so no file is ever replaced. An empty
@@ -26,9 +36,9 @@ export function createFiles({ config: { filesDir } }) {
   const incoming = join(filesDir, 'incoming');
   const reports = join(filesDir, 'reports');
 
-  const folderOf = (fileKey) => join(reports, fileKey.slice(0, 2));
-  const pdfPath = ({ fileKey }) => join(folderOf(fileKey), `${fileKey}.pdf`);
-  const photoPath = ({ fileKey }, index) => join(folderOf(fileKey), `${fileKey}-${Number(index) + 1}.jpg`);
+  const getShardDirectory = (fileKey) => join(reports, fileKey.slice(0, 2));
+  const pdfPath = ({ fileKey }) => join(getShardDirectory(fileKey), `${fileKey}.pdf`);
+  const photoPath = ({ fileKey }, index) => join(getShardDirectory(fileKey), `${fileKey}-${Number(index) + 1}.jpg`);
   const checkWritable = () => access(incoming, constants.W_OK);
   const unmark = (fileKey) => unlink(join(incoming, fileKey)).catch(unlessMissing);
 
@@ -51,43 +61,52 @@ export function createFiles({ config: { filesDir } }) {
 
     async prepare() {
       try {
-        const folders = [incoming, ...SHARDS.map(folderOf)];
-        await Promise.all(folders.map((folder) => mkdir(folder, { recursive: true, mode: 0o750 })));
+        const directories = [incoming, ...SHARDS.map(getShardDirectory)];
+        await Promise.all(directories.map((directory) => mkdir(directory, { recursive: true, mode: 0o750 })));
         await checkWritable();
-        await Promise.all([reports, filesDir].map(syncFolder));
+        await Promise.all([reports, filesDir].map(syncDirectory));
       } catch (cause) {
         throw new OperatorError(`Cannot write to ${filesDir} (${cause.code}). Check FILES_DIR.`, { cause });
       }
     },
 
-    /** Starts one upload's files. Each is synced while the next arrives, and `sync()` waits for them all. */
-    async begin() {
-      const fileKey = randomUUID();
-      const syncs = [];
+    /** Marks a new key and returns its writer. `sync()` makes all its files durable; `discard()` deletes them. */
+    async createFileSet() {
+      const fileKey = createFileKey();
+      const createdFiles = [];
       await writeFile(join(incoming, fileKey), '');
 
-      async function write(path, chunks) {
-        const file = await open(path, 'wx', 0o640);
-        const written = file.writeFile(chunks);
-        const synced = written.finally(() => syncAndClose(file));
-        // A failure surfaces in sync(), unless the upload is abandoned before that.
-        synced.catch(() => {});
-        syncs.push(synced);
-        await written;
+      function writeNewFile(path, chunks) {
+        const file = createSyncedFile(path);
+        createdFiles.push(file);
+        return file.write(chunks);
       }
 
       return {
         fileKey,
-        writePdf: (chunks) => write(pdfPath({ fileKey }), chunks),
-        writePhoto: (index, chunks) => write(photoPath({ fileKey }, index), chunks),
-        sync: () => Promise.all([...syncs, syncFolder(folderOf(fileKey))]),
+        writePdf: (chunks) => writeNewFile(pdfPath({ fileKey }), chunks),
+        writePhoto: (index, chunks) => writeNewFile(photoPath({ fileKey }, index), chunks),
+
+        async sync() {
+          await Promise.all(createdFiles.map((file) => file.opened));
+          await Promise.all([
+            ...createdFiles.map((file) => file.synced),
+            syncDirectoryInBatch(getShardDirectory(fileKey)),
+          ]);
+        },
+
+        async discard() {
+          await Promise.all(createdFiles.map((file) => file.destroy()));
+          await abandon(fileKey);
+        },
       };
     },
 
     /** Removes the files of `{ fileKey, photoCount }` entries so that a power cut brings none back. */
     async removeForGood(entries) {
       await Promise.all(entries.map(remove));
-      for (const folder of new Set(entries.map((entry) => folderOf(entry.fileKey)))) await syncFolder(folder);
+      for (const directory of new Set(entries.map((entry) => getShardDirectory(entry.fileKey))))
+        await syncDirectory(directory);
     },
 
     /** The names marked before that time. */

@@ -1,6 +1,7 @@
 import { shortText } from '@fieldslip/rules';
 import { object } from 'yup';
 import { isUuid } from '../database/ids.js';
+import { batchCalls } from './batching.js';
 import { hashSecret, newSecret } from './secrets.js';
 import { setupCodeOf } from './setupCodes.js';
 import { checkValues, fieldMistake } from './validation.js';
@@ -8,12 +9,12 @@ import { checkValues, fieldMistake } from './validation.js';
 export const technicianNameField = shortText().required('technicianNameRequired');
 const technicianSchema = object({ fullName: technicianNameField });
 
-// Every request of a phone runs this, so it also brings what an upload needs to know.
-const TOKEN_HOLDER = `
-  SELECT id, company_id AS "companyId", prefix,
-    last_contact_at > now() - interval '1 minute' AS "wasJustSeen",
+// Every API request runs this query, so it also returns the storage usage that an upload needs.
+const SELECT_BY_TOKEN_HASHES = `
+  SELECT id, company_id AS "companyId", prefix, token_hash AS "tokenHash",
+    last_contact_at > now() - interval '1 minute' AS "hasRecentContact",
     (SELECT coalesce(sum(bytes), 0)::float8 FROM storage_counters WHERE company_id = technicians.company_id) AS "storedBytes"
-  FROM technicians WHERE token_hash = $1`;
+  FROM technicians WHERE token_hash = ANY($1)`;
 
 /** A company's technicians and their setup codes. An id of another company, or no id at all, finds nothing. */
 export function createTechnicians({ config, database, series }) {
@@ -42,6 +43,11 @@ export function createTechnicians({ config, database, series }) {
     );
     return giveCode(company, technician, transaction);
   }
+
+  const findByTokenHash = batchCalls(async (tokenHashes) => {
+    const rows = await database.select(SELECT_BY_TOKEN_HASHES, [tokenHashes]);
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash) ?? null);
+  });
 
   const withLocked = (companyId, id, change) =>
     sequelize.transaction(async (transaction) => {
@@ -86,12 +92,13 @@ export function createTechnicians({ config, database, series }) {
         return technician.update({ tokenHash: null, removedAt: new Date() }, { transaction });
       }),
 
-    /** Whose token this is, as `{ id, companyId, prefix, storedBytes }`, or null. Notes the contact, to the minute. */
+    /** Returns the token's technician as `{ id, companyId, prefix, storedBytes }`, or null. */
     async authenticate(token) {
-      const [holder] = await database.select(TOKEN_HOLDER, [hashSecret(token)]);
-      if (!holder) return null;
-      if (!holder.wasJustSeen) await Technician.update({ lastContactAt: new Date() }, { where: { id: holder.id } });
-      return holder;
+      const technician = await findByTokenHash(hashSecret(token));
+      if (technician && !technician.hasRecentContact) {
+        await Technician.update({ lastContactAt: new Date() }, { where: { id: technician.id } });
+      }
+      return technician;
     },
   };
 }

@@ -7,13 +7,13 @@ const PDF = { name: 'PDF', signature: Buffer.from('%PDF-'), limit: LIMITS.pdfByt
 const JPEG = { name: 'JPEG', signature: Buffer.from([0xff, 0xd8, 0xff]), limit: LIMITS.photoBytes };
 
 /**
- * Takes in one upload's parts, in any order, and stops at the first byte that rules it out.
- * `room` is what the company may still store; `fileSet` is from `files.begin()`.
+ * Validates and stores the parts of one upload, in any order, and throws at the first invalid chunk.
+ * `availableBytes` is the company's remaining quota; `fileSet` comes from `files.createFileSet()`.
  */
-export function createReceipt({ fileSet, room }) {
+export function createReceipt({ fileSet, availableBytes }) {
   const received = { text: null, document: null, hasPdf: false, photoCount: 0, bytes: 0 };
 
-  async function* checked(field, chunks, { name, signature, limit }) {
+  async function* validateChunks(field, chunks, { name, signature, limit }) {
     let size = 0;
     for await (const chunk of chunks) {
       const expected = signature.subarray(size, size + chunk.length);
@@ -21,35 +21,35 @@ export function createReceipt({ fileSet, room }) {
       size += chunk.length;
       received.bytes += chunk.length;
       if (size > limit) throw tooLarge(field, limit);
-      // Not before the document is known: a report that is already here needs no room.
-      if (received.document) checkRoom();
+      // The quota applies only once the document is known, because a retry of a stored report is exempt.
+      if (received.document) checkQuota();
       yield chunk;
     }
     if (size < signature.length) throw invalidField(field, `not a ${name} file`);
   }
 
-  function checkRoom() {
-    if (received.bytes > room) throw new Refusal(507, 'storageFull', "The company's storage is full.");
+  function checkQuota() {
+    if (received.bytes > availableBytes) throw new Refusal(507, 'storageFull', "The company's storage is full.");
   }
 
   async function readText(field, chunks) {
     const pieces = [];
-    for await (const piece of checked(field, chunks, TEXT)) pieces.push(piece);
+    for await (const piece of validateChunks(field, chunks, TEXT)) pieces.push(piece);
     return Buffer.concat(pieces);
   }
 
-  async function take({ field, isFile, chunks }) {
+  async function receivePart({ field, isFile, chunks }) {
     if (field === 'report') {
       if (received.document) throw invalidField(field, 'sent twice');
       Object.assign(received, readDocument(await readText(field, chunks)));
     } else if (field === 'pdf') {
       if (received.hasPdf) throw invalidField(field, 'sent twice');
       received.hasPdf = true;
-      await fileSet.writePdf(checked(field, chunks, PDF));
+      await fileSet.writePdf(validateChunks(field, chunks, PDF));
     } else if (field === 'photos') {
       const index = received.photoCount++;
       if (index === LIMITS.photos) throw invalidField(field, `more than ${LIMITS.photos} files`);
-      await fileSet.writePhoto(index, checked(`photos[${index}]`, chunks, JPEG));
+      await fileSet.writePhoto(index, validateChunks(`photos[${index}]`, chunks, JPEG));
     } else if (isFile) {
       throw invalidField(field, 'not a file of a report');
     } else {
@@ -58,15 +58,15 @@ export function createReceipt({ fileSet, room }) {
     }
   }
 
-  function checkWhole() {
+  function checkComplete() {
     if (!received.document) throw invalidField('report', 'missing');
     if (!received.hasPdf) throw invalidField('pdf', 'missing');
-    const listed = received.document.photos.length;
-    if (received.photoCount !== listed) {
-      throw invalidField('photos', `${received.photoCount} sent, but the report lists ${listed}`);
+    const expectedPhotoCount = received.document.photos.length;
+    if (received.photoCount !== expectedPhotoCount) {
+      throw invalidField('photos', `${received.photoCount} sent, but the report lists ${expectedPhotoCount}`);
     }
-    checkRoom();
+    checkQuota();
   }
 
-  return { received, take, checkWhole };
+  return { received, receivePart, checkComplete };
 }

@@ -19,6 +19,18 @@ test('four routes require a token', () => {
   assert.equal(securedRoutes.length, 4);
 });
 
+test('concurrent lookups each resolve to the technician of their own token', async () => {
+  const [first, second] = [await server.addCompany(), await server.addCompany()];
+  const tokens = [second.code.portalToken, 'unknown-token', first.code.portalToken];
+
+  const technicians = await Promise.all(tokens.map((token) => server.services.technicians.authenticate(token)));
+
+  assert.deepEqual(
+    technicians.map((technician) => technician?.id),
+    [second.technician.id, undefined, first.technician.id],
+  );
+});
+
 for (const { path, method, hasBody } of securedRoutes) {
   async function assertUnauthorized(companyId, token) {
     const response = await fetch(

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import { open, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { after, test } from 'node:test';
-import { photoEntry, reportDocument } from '../../support/reportDocument.js';
+import { callbackify } from 'node:util';
+import { createPdf, photoEntry, reportDocument } from '../../support/reportDocument.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
@@ -19,34 +21,40 @@ await fileHandle.close();
 
 const createDocument = () => reportDocument({ photos: [photoEntry()] });
 
-const injectFileError = (context, methodName, errorCode) =>
-  context.mock.method(fileHandlePrototype, methodName, async () => {
-    throw Object.assign(new Error(`Injected ${errorCode}`), { code: errorCode });
-  });
+/** Makes the system call `write` or `fsync` fail with `errorCode`. */
+function injectFileError(context, systemCall, errorCode) {
+  const error = Object.assign(new Error(`Injected ${errorCode}`), { code: errorCode });
+  for (const methodName of systemCall === 'write' ? ['write', 'writev'] : [systemCall]) {
+    context.mock.method(fs, methodName, (...args) => setImmediate(args.at(-1), error));
+  }
+}
 
 const FAULTS = [
-  ['writeFile', 'ENOSPC', 507],
-  ['writeFile', 'EDQUOT', 507],
-  ['sync', 'ENOSPC', 507],
-  ['sync', 'EIO', 500],
+  ['write', 'ENOSPC', 507],
+  ['write', 'EDQUOT', 507],
+  ['fsync', 'ENOSPC', 507],
+  ['fsync', 'EIO', 500],
 ];
 
-for (const [methodName, errorCode, expectedStatus] of FAULTS) {
-  test(`${errorCode} from ${methodName} gets ${expectedStatus} and stores nothing`, async (context) => {
-    const document = createDocument();
-    const expectedFiles = await server.storedFiles();
-    injectFileError(context, methodName, errorCode);
+for (const [systemCall, errorCode, expectedStatus] of FAULTS) {
+  // The larger PDF exceeds the write buffer.
+  for (const pdfBytes of [100, 2000000]) {
+    test(`${errorCode} from ${systemCall} of ${pdfBytes} bytes gets ${expectedStatus} and stores nothing`, async (context) => {
+      const document = reportDocument();
+      const expectedFiles = await server.storedFiles();
+      injectFileError(context, systemCall, errorCode);
 
-    assert.equal((await server.upload(code, document)).status, expectedStatus);
-    assert.equal(await Report.count({ where: { id: document.id } }), 0);
-    assert.deepEqual(await server.storedFiles(), expectedFiles);
-  });
+      assert.equal((await server.upload(code, document, { pdf: createPdf(pdfBytes) })).status, expectedStatus);
+      assert.equal(await Report.count({ where: { id: document.id } }), 0);
+      assert.deepEqual(await server.storedFiles(), expectedFiles);
+    });
+  }
 }
 
 test('a retry of a stored report gets 200 on a full disk', async (context) => {
   const document = createDocument();
   await server.upload(code, document);
-  injectFileError(context, 'writeFile', 'ENOSPC');
+  injectFileError(context, 'write', 'ENOSPC');
 
   assert.equal((await server.upload(code, document)).status, 200);
 });
@@ -55,10 +63,12 @@ test('the files and their directory are synced before the row is committed', asy
   const document = createDocument();
   const where = { id: document.id };
   const inodesSyncedBeforeCommit = new Set();
-  const { sync } = fileHandlePrototype;
-  context.mock.method(fileHandlePrototype, 'sync', async function recordSync() {
-    await sync.call(this);
-    if ((await Report.count({ where })) === 0) inodesSyncedBeforeCommit.add((await this.stat()).ino);
+  async function recordSync(descriptor) {
+    if ((await Report.count({ where })) === 0) inodesSyncedBeforeCommit.add(fs.fstatSync(descriptor).ino);
+  }
+  context.mock.method(fs, 'fsync', callbackify(recordSync));
+  context.mock.method(fileHandlePrototype, 'sync', function syncHandle() {
+    return recordSync(this.fd);
   });
 
   await server.upload(code, document);

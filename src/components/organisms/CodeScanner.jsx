@@ -28,9 +28,13 @@ export default function CodeScanner({ kinds, onScan, deniedAction, onOpenSetting
   const [isLit, setIsLit] = useState(false);
   const lastText = useRef(null);
 
-  // The user may come back from the system's settings with the camera allowed.
+  // While the app was inactive, the permission may have been granted or another app may have released the camera.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && readPermission());
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      setHasFailed(false);
+      readPermission();
+    });
     return () => subscription.remove();
   }, [readPermission]);
 

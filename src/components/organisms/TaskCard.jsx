@@ -2,19 +2,20 @@ import { formatClock, formatDay, toTimestamp } from '@fieldslip/rules';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { spacing } from '../../core/theme.js';
 import { taskGroupOf } from '../../helpers/taskTimes.js';
 import layout from '../../styles/layout.js';
 import Button from '../atoms/Button.jsx';
 import StripeCard from '../molecules/StripeCard.jsx';
 
 const TONES = { overdue: 'danger', open: 'info', started: 'warning', done: 'success' };
-const NEAR_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
-const NOTE_LINES = 3;
-const SHORT_NOTE = 120;
+const RELATIVE_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+const MAX_NOTE_LINES = 3;
+const MAX_NOTE_LENGTH = 120;
 
-function stateOf(task, now) {
+function getDisplayState(task, now) {
   const group = taskGroupOf(task, now);
   if (group === 'done') return 'done';
   if (task.hasDraft) return 'started';
@@ -23,16 +24,16 @@ function stateOf(task, now) {
 
 export default function TaskCard({ task, now, onPress, onCall }) {
   const { t } = useTranslation();
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const { customerName, address, workType, notes, phone } = task;
-  const state = stateOf(task, now);
+  const state = getDisplayState(task, now);
   const dueAt = toTimestamp(new Date(task.dueAt));
-  const nearDay = NEAR_DAYS[differenceInCalendarDays(dueAt, now)];
-  const isFolded = !isUnfolded && (notes.length > SHORT_NOTE || notes.split('\n').length > NOTE_LINES);
+  const relativeDay = RELATIVE_DAYS[differenceInCalendarDays(dueAt, now)];
+  const isTruncated = !isExpanded && (notes.length > MAX_NOTE_LENGTH || notes.split('\n').length > MAX_NOTE_LINES);
 
   const due = (
     <>
-      {nearDay ? `${t(`sync.tasks.day.${nearDay}`)} ` : `${formatDay(dueAt)}\n`}
+      {relativeDay ? `${t(`sync.tasks.day.${relativeDay}`)} ` : `${formatDay(dueAt)}\n`}
       <Text style={layout.figure}>{formatClock(dueAt)}</Text>
     </>
   );
@@ -48,15 +49,15 @@ export default function TaskCard({ task, now, onPress, onCall }) {
       {state !== 'done' && Boolean(notes || phone) && (
         <>
           {Boolean(notes) && (
-            <Text variant="bodyMedium" numberOfLines={isFolded ? NOTE_LINES : undefined}>
+            <Text variant="bodyMedium" numberOfLines={isTruncated ? MAX_NOTE_LINES : undefined}>
               {notes}
             </Text>
           )}
-          {Boolean(phone || isFolded) && (
-            <View style={layout.wrap}>
+          {Boolean(phone || isTruncated) && (
+            <View style={[layout.wrap, styles.actions]}>
               {Boolean(phone) && (
                 <Button
-                  kind="outlined"
+                  kind="text"
                   icon="phone-outline"
                   aria-label={t('sync.tasks.call', { phone })}
                   onPress={() => onCall(phone)}
@@ -64,8 +65,8 @@ export default function TaskCard({ task, now, onPress, onCall }) {
                   {phone}
                 </Button>
               )}
-              {isFolded && (
-                <Button kind="text" onPress={() => setIsUnfolded(true)}>
+              {isTruncated && (
+                <Button kind="text" onPress={() => setIsExpanded(true)}>
                   {t('sync.tasks.wholeNote')}
                 </Button>
               )}
@@ -76,3 +77,8 @@ export default function TaskCard({ task, now, onPress, onCall }) {
     </StripeCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the text buttons' padding, so that their labels align with the notes.
+  actions: { justifyContent: 'space-between', marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+});

@@ -1,21 +1,21 @@
 import { useState } from 'react';
-import AppError from '../../helpers/AppError.js';
 import useAction from '../useAction.js';
+import useServices from '../useServices.js';
 
-/** Reads a setup code from the camera or the gallery, into a `preview` to confirm or a `problem` to show. */
+/** Reads a setup code from the camera or the gallery. Returns a `preview` to confirm or an `error` to display. */
 export default function useSetupCode() {
-  const [reading, setReading] = useState({});
+  const { sync } = useServices();
+  const [preview, setPreview] = useState(null);
+  const [error, setError] = useState(null);
 
-  async function show(previewing) {
-    try {
-      setReading({ preview: await previewing });
-    } catch (problem) {
-      if (!(problem instanceof AppError)) throw problem;
-      setReading({ problem });
-    }
+  // Not a useAction, which ignores calls while busy: one camera frame can report several barcodes at once.
+  const readScannedText = (text) => sync.previewCode(text).then(setPreview, setError);
+  const { run: readGalleryImage } = useAction(() => sync.previewGalleryCode().then(setPreview, setError));
+
+  function closePreview() {
+    setPreview(null);
+    setError(null);
   }
 
-  const scan = useAction(({ sync }, text) => show(sync.previewCode(text)));
-  const gallery = useAction(({ sync }) => show(sync.previewGalleryCode()));
-  return { ...reading, readText: scan.run, gallery, startOver: () => setReading({}) };
+  return { preview, error, readScannedText, readGalleryImage, closePreview };
 }

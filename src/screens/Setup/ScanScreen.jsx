@@ -12,15 +12,15 @@ import CodePreview from './CodePreview.jsx';
 export default function ScanScreen({ navigation }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { preview, problem, readText, gallery, startOver } = useSetupCode();
+  const { preview, error, readScannedText, readGalleryImage, closePreview } = useSetupCode();
   const openSettings = useAction(({ device }) => device.links.openSettings());
 
-  if (preview) return <CodePreview preview={preview} onBack={startOver} />;
+  if (preview) return <CodePreview preview={preview} onBack={closePreview} />;
 
   const footer = (
     <>
-      {problem && <Notice tone="danger">{describeError(problem, t)}</Notice>}
-      <Button kind="outlined" icon="image-outline" onPress={gallery.run}>
+      {error && <Notice tone="danger">{describeError(error, t)}</Notice>}
+      <Button kind="outlined" icon="image-outline" onPress={readGalleryImage}>
         {t('sync.scan.gallery')}
       </Button>
     </>
@@ -30,7 +30,7 @@ export default function ScanScreen({ navigation }) {
       {isFocused && (
         <CodeScanner
           kinds="qr"
-          onScan={readText}
+          onScan={readScannedText}
           onOpenSettings={openSettings.run}
           deniedAction={{ label: t('sync.scan.manual'), onPress: () => navigation.replace('Company') }}
           hint={<Notice icon="qrcode-scan">{t('sync.scan.hint')}</Notice>}

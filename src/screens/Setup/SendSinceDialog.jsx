@@ -3,8 +3,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
 import QuietText from '../../components/atoms/QuietText.jsx';
+import CalendarDialog from '../../components/molecules/CalendarDialog.jsx';
 import ChoiceGroup from '../../components/molecules/ChoiceGroup.jsx';
 import ConfirmDialog from '../../components/molecules/ConfirmDialog.jsx';
 import { showToast } from '../../core/toasts.js';
@@ -13,58 +13,59 @@ import useDevice from '../../hooks/useDevice.js';
 import useServiceQuery from '../../hooks/useServiceQuery.js';
 
 export default function SendSinceDialog({ companyId, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const today = startOfDay(useDevice().now());
   const [choice, setChoice] = useState('week');
-  const [picked, setPicked] = useState(today);
-  const [isPicking, setIsPicking] = useState(false);
-  const starts = { week: subDays(today, 7), month: subDays(today, 30), all: new Date(0), picked };
-  const since = starts[choice];
+  const [customDate, setCustomDate] = useState(today);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const startDates = { week: subDays(today, 7), month: subDays(today, 30), all: new Date(0), custom: customDate };
+  const since = startDates[choice];
 
   const key = ['reportsSince', companyId, since.getTime()];
   const { data: count } = useServiceQuery(key, ({ sync }) => sync.countSince(companyId, since), { keepPrevious: true });
-  const send = useAction(async ({ sync }) => {
+  const sendReports = useAction(async ({ sync }) => {
     await sync.sendSince(companyId, since);
     showToast({ kind: 'success', text: t('sync.since.queued', { count }) });
     onClose();
   });
 
-  function pick({ date }) {
-    setPicked(startOfDay(date));
-    setChoice('picked');
-    setIsPicking(false);
+  function selectDate(date) {
+    setCustomDate(date);
+    setChoice('custom');
+    setIsCalendarOpen(false);
   }
 
-  const labelOf = (option) =>
-    option === 'picked' && choice === option ? formatDay(toTimestamp(picked)) : t(`sync.since.start.${option}`);
+  const getLabel = (option) =>
+    option === 'custom' && choice === option ? formatDay(toTimestamp(customDate)) : t(`sync.since.start.${option}`);
+
+  if (isCalendarOpen) {
+    return (
+      <CalendarDialog
+        title={t('sync.since.title')}
+        date={customDate}
+        maxDate={today}
+        onSelect={selectDate}
+        onDismiss={() => setIsCalendarOpen(false)}
+      />
+    );
+  }
 
   return (
     <ConfirmDialog
       title={t('sync.since.title')}
       confirmLabel={t('sync.since.send', { count })}
-      busy={send.busy}
-      onConfirm={count > 0 ? send.run : undefined}
+      busy={sendReports.busy}
+      onConfirm={count > 0 ? sendReports.run : undefined}
       onDismiss={onClose}
     >
       <ChoiceGroup
         label={t('sync.since.label')}
-        options={Object.keys(starts)}
-        labelOf={labelOf}
+        options={Object.keys(startDates)}
+        labelOf={getLabel}
         value={choice}
-        onChange={(option) => (option === 'picked' ? setIsPicking(true) : setChoice(option))}
+        onChange={(option) => (option === 'custom' ? setIsCalendarOpen(true) : setChoice(option))}
       />
       <QuietText>{t(count === 0 ? 'sync.since.none' : 'sync.since.help')}</QuietText>
-      <DatePickerModal
-        visible={isPicking}
-        mode="single"
-        locale={i18n.language}
-        date={picked}
-        validRange={{ endDate: today }}
-        startWeekOnMonday
-        inputEnabled={false}
-        onConfirm={pick}
-        onDismiss={() => setIsPicking(false)}
-      />
     </ConfirmDialog>
   );
 }

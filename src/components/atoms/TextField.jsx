@@ -1,8 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput as NativeTextInput, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { radius, spacing } from '../../core/theme.js';
 import ErrorText from './ErrorText.jsx';
 import QuietText from './QuietText.jsx';
+
+// Paper clips a floating label that is scaled further. The typed text has its own, higher limit.
+const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_INPUT_FONT_SCALE = 1.5;
+
+const renderInput = (inputProps) => <NativeTextInput {...inputProps} maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE} />;
 
 /**
  * `error` and `help` are translated text. `isInvalid` marks the field without a message. `style` applies to the
@@ -20,6 +26,8 @@ export default function TextField({ label, error, isInvalid = Boolean(error), he
         accessibilityHint={error || help}
         error={isInvalid}
         keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        render={renderInput}
         outlineStyle={styles.outline}
         style={[{ backgroundColor: colors.surface }, inputStyle]}
         {...props}

@@ -17,7 +17,10 @@ export async function visitNewDraft({ checkpoint, dialog, getByKey, getText, pho
   await checkpoint('editor-suggestions', suggestion);
   await suggestion.click();
 
-  await getByKey('textbox', 'editor.times.departure.time').fill('09:00');
+  const departureField = getByKey('textbox', 'editor.times.departure.time');
+  await departureField.fill('09:00');
+  await departureField.blur();
+  await checkpoint('editor-invalid-times', getText(t('validation.departureBeforeArrival')));
   await pressButton('editor.dictation.diagnosis');
   await phone.microphone.sayPartly('Ο συμπιεστής δεν ξεκινά');
   await checkpoint('editor-dictation', getByKey('button', 'editor.dictation.stop'));

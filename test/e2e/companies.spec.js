@@ -2,6 +2,8 @@ import sharp from 'sharp';
 import { logoFile } from '../support/images.js';
 import { addCompany, fillCompany, openCompany, pickLogo } from './support/companies.js';
 import { expect, test } from './support/fixtures.js';
+import { seedPhone } from './support/seedPhone.js';
+import { SETUP_CODE } from './support/tour/records.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
@@ -81,4 +83,25 @@ test('companies: edits are kept by Save, also after a full disk, and dropped onl
   await expect(phone.getByRole('button', { name: 'Example Heating' })).toContainText('A40');
   expect(await phone.sql('SELECT fullName FROM technicians')).toEqual([{ fullName: 'Nikos Sample' }]);
   expect(await phone.storedFiles('logos')).toHaveLength(1);
+});
+
+test('companies: the return key focuses the next field', async ({ phone }) => {
+  await button(phone, 'Add manually').click();
+
+  await phone.getByRole('textbox', { name: 'Company name' }).press('Enter');
+
+  await expect(phone.getByRole('textbox', { name: 'VAT number' })).toBeFocused();
+});
+
+test('companies: unsaved edits are kept when the stored company changes', async ({ phone }) => {
+  await seedPhone(phone, (services) => services.sync.link(SETUP_CODE));
+  await openCompany(phone, SETUP_CODE.name);
+  await fillCompany(phone, { address: '2 Edited St' });
+
+  // A report finalized from a reminder increments the counter. The switch's write then reloads the company.
+  await phone.sql('UPDATE companies SET nextNumber = 2');
+  await phone.getByRole('switch', { name: 'Upload signed reports' }).click();
+
+  await expect(phone.getByRole('textbox', { name: 'Next number' })).toHaveValue('2');
+  await expect(phone.getByRole('textbox', { name: 'Address' })).toHaveValue('2 Edited St');
 });

@@ -1,15 +1,16 @@
 import { cleanText, foldText, shortText } from '@fieldslip/rules';
 import { useFormik } from 'formik';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { companyFormSchema } from '../../services/companies/companyFormSchema.js';
 import useAction from '../useAction.js';
+import useMergeStoredValues from './useMergeStoredValues.js';
 
 const BLANK = { name: '', vatNumber: '', address: '', phone: '', email: '', prefix: '', nextNumber: 1 };
 const schema = companyFormSchema.shape({ newColleague: shortText() });
 
-const valuesOf = (company, colleagues) => ({
+const getFormValues = (company, colleagues) => ({
   ...Object.fromEntries(Object.keys(BLANK).map((field) => [field, String(company[field])])),
-  // The office may change a linked company's prefix at any time, which must not reset what is being typed.
+  // A linked company's prefix is read-only, so the form does not validate it.
   prefix: company.remoteCompanyId ? '' : company.prefix,
   logoUri: undefined,
   colleagues,
@@ -30,7 +31,7 @@ async function saveColleagues(service, companyId, wanted) {
   for (const { fullName } of wanted.filter(missingFrom(stored))) await service.add(companyId, fullName);
 }
 
-/** The Formik form of a company, or of a new one when `company` is null. Its status holds a number that was refused. */
+/** The Formik form of a company, or of a new one when `company` is null. `status` holds a `numberUsed` error. */
 export default function useCompanyForm({ company, colleagues, onSaved, onNumberUsed }) {
   // A save that fails halfway must not add the company again when it is retried.
   const savedId = useRef(company?.id);
@@ -51,10 +52,8 @@ export default function useCompanyForm({ company, colleagues, onSaved, onNumberU
     onSaved();
   });
 
-  return useFormik({
-    initialValues: valuesOf(company ?? BLANK, colleagues),
-    enableReinitialize: true,
-    validationSchema: schema,
-    onSubmit: save.run,
-  });
+  const storedValues = useMemo(() => getFormValues(company ?? BLANK, colleagues), [company, colleagues]);
+  const form = useFormik({ initialValues: storedValues, validationSchema: schema, onSubmit: save.run });
+  useMergeStoredValues(form, storedValues);
+  return form;
 }

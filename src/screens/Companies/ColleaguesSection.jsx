@@ -12,7 +12,7 @@ import { KEYBOARDS } from '../../core/keyboards.js';
 import { withNewColleague } from '../../hooks/companies/useCompanyForm.js';
 import layout from '../../styles/layout.js';
 
-export default function ColleaguesSection({ field }) {
+export default function ColleaguesSection({ getFieldProps }) {
   const { t } = useTranslation();
   const { values, errors, setValues, setFieldValue } = useFormikContext();
   const add = () =>
@@ -43,7 +43,12 @@ export default function ColleaguesSection({ field }) {
           ))}
         </View>
       )}
-      <FormikField {...field('newColleague')} {...KEYBOARDS.name} submitBehavior="submit" onSubmitEditing={add} />
+      <FormikField
+        {...getFieldProps('newColleague')}
+        {...KEYBOARDS.name}
+        submitBehavior="submit"
+        onSubmitEditing={add}
+      />
       <Button kind="outlined" icon="account-plus-outline" disabled={!values.newColleague.trim()} onPress={add}>
         {t('companies.colleagues.add')}
       </Button>

@@ -16,16 +16,16 @@ export default function CompanyForm({ company, colleagues }) {
   const { t } = useTranslation();
   const [isDone, setIsDone] = useState(false);
   const inputs = useRef({});
-  const focus = (name) => inputs.current[name]?.focus();
+  const focusField = (name) => inputs.current[name]?.focus();
   const form = useCompanyForm({
     company,
     colleagues,
     onSaved: () => setIsDone(true),
-    onNumberUsed: () => focus('nextNumber'),
+    onNumberUsed: () => focusField('nextNumber'),
   });
   const isLinked = Boolean(company?.remoteCompanyId);
 
-  const field = (name) => ({
+  const getFieldProps = (name) => ({
     name,
     label: t(`companies.fields.${name}`),
     ref: (input) => {
@@ -33,9 +33,9 @@ export default function CompanyForm({ company, colleagues }) {
     },
   });
 
-  async function save() {
+  async function saveCompany() {
     const errors = await form.validateForm();
-    focus(Object.keys(inputs.current).find((name) => errors[name]));
+    focusField(Object.keys(inputs.current).find((name) => errors[name]));
     await form.submitForm();
   }
 
@@ -45,16 +45,16 @@ export default function CompanyForm({ company, colleagues }) {
         title={t(company ? 'companies.company' : 'companies.newCompany')}
         subtitle={company?.name}
         footer={
-          <Button kind="main" icon="check" loading={form.isSubmitting} onPress={save}>
+          <Button kind="main" icon="check" loading={form.isSubmitting} onPress={saveCompany}>
             {t('common.save')}
           </Button>
         }
       >
         {company && <PortalSection companyId={company.id} />}
-        <DetailsSection field={field} isLinked={isLinked} />
+        <DetailsSection getFieldProps={getFieldProps} isLinked={isLinked} onFocusField={focusField} />
         <LogoSection storedPath={company?.logoPath} />
-        <NumberingSection field={field} officePrefix={isLinked ? company.prefix : null} />
-        {!isLinked && <ColleaguesSection field={field} />}
+        <NumberingSection getFieldProps={getFieldProps} officePrefix={isLinked ? company.prefix : null} />
+        {!isLinked && <ColleaguesSection getFieldProps={getFieldProps} />}
         {company && <DeleteCompany company={company} onDeleted={() => setIsDone(true)} />}
         <LeaveGuard hasChanges={form.dirty} isDone={isDone} />
       </Screen>

@@ -4,6 +4,8 @@ import useServiceQuery from '../../hooks/useServiceQuery.js';
 import Screen from '../Screen.jsx';
 import CompanyForm from './CompanyForm.jsx';
 
+const NO_COLLEAGUES = [];
+
 async function readCompany({ companies, colleagues }, companyId) {
   const company = await companies.get(companyId);
   return { company, colleagues: company.remoteCompanyId ? [] : await colleagues.list(companyId) };
@@ -16,7 +18,7 @@ export default function CompanyScreen({ route }) {
     enabled: Boolean(companyId),
   });
 
-  if (!companyId) return <CompanyForm company={null} colleagues={[]} />;
+  if (!companyId) return <CompanyForm company={null} colleagues={NO_COLLEAGUES} />;
   if (query.data) return <CompanyForm {...query.data} />;
   return (
     <Screen title={t('companies.company')}>

@@ -6,7 +6,7 @@ import SectionCard from '../../components/molecules/SectionCard.jsx';
 import describeError from '../../helpers/describeError.js';
 
 /** `officePrefix` is null for a company that was added by hand. */
-export default function NumberingSection({ field, officePrefix }) {
+export default function NumberingSection({ getFieldProps, officePrefix }) {
   const { t } = useTranslation();
   const { values, errors, status: refused } = useFormikContext();
   const isRefused = refused?.prefix === values.prefix && refused.nextNumber === values.nextNumber;
@@ -16,7 +16,7 @@ export default function NumberingSection({ field, officePrefix }) {
     <SectionCard title={t('companies.numbering.title')} icon="pound">
       {officePrefix === null ? (
         <FormikField
-          {...field('prefix')}
+          {...getFieldProps('prefix')}
           help={t('companies.numbering.prefix')}
           autoCapitalize="characters"
           autoCorrect={false}
@@ -30,7 +30,7 @@ export default function NumberingSection({ field, officePrefix }) {
         />
       )}
       <FormikField
-        {...field('nextNumber')}
+        {...getFieldProps('nextNumber')}
         inputMode="numeric"
         help={errors.nextNumber ? undefined : t('companies.numbering.preview', { number })}
         error={isRefused ? describeError(refused.error, t) : undefined}

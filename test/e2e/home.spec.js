@@ -1,5 +1,6 @@
 import { activeCompany, addCompany, switchCompany } from './support/companies.js';
 import { expect, test } from './support/fixtures.js';
+import { seedPhone } from './support/seedPhone.js';
 
 test('acceptance 1: a fresh install asks for a company and shows no reports', async ({ phone }) => {
   await expect(phone.getByRole('heading')).toHaveText(['Fieldslip', 'Add a company to start']);
@@ -26,4 +27,12 @@ test('home: a draft stays with its company, and the chosen company outlasts a re
   await phone.restart();
   await expect(activeCompany(phone)).toContainText('Sample Lifts');
   await expect(draft).toBeVisible();
+});
+
+test('home: the search button opens all reports', async ({ phone }) => {
+  await seedPhone(phone, (services) => services.addCompany());
+
+  await phone.getByRole('button', { name: 'Search reports' }).click();
+
+  await expect(phone.getByRole('searchbox', { name: 'Search reports' })).toBeVisible();
 });

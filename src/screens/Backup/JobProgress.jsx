@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from 'react-native-paper';
@@ -7,6 +7,7 @@ import Button from '../../components/atoms/Button.jsx';
 import ConfirmDialog from '../../components/molecules/ConfirmDialog.jsx';
 import EmptyState from '../../components/molecules/EmptyState.jsx';
 import { radius, spacing } from '../../core/theme.js';
+import useDevice from '../../hooks/useDevice.js';
 import layout from '../../styles/layout.js';
 import Screen from '../Screen.jsx';
 
@@ -14,10 +15,13 @@ const ICONS = { saving: 'archive-arrow-up-outline', checking: 'archive-search-ou
 
 export default function JobProgress({ job: { step, progress, stop } }) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const { display } = useDevice();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const title = t(`backup.steps.${step}.title`);
 
-  usePreventRemove(true, () => setIsAsking(true));
+  // Auto-lock would suspend the job.
+  useEffect(() => display.keepAwake(), [display]);
+  usePreventRemove(true, () => setIsDialogVisible(true));
 
   return (
     <Screen
@@ -37,13 +41,13 @@ export default function JobProgress({ job: { step, progress, stop } }) {
         </Text>
       </EmptyState>
       <ConfirmDialog
-        visible={isAsking}
+        visible={isDialogVisible}
         title={t('backup.steps.stopTitle')}
         text={t(`backup.steps.${step}.aftermath`)}
         confirmLabel={t('backup.steps.stop')}
         cancelLabel={t('backup.steps.goOn')}
         onConfirm={stop}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={() => setIsDialogVisible(false)}
       />
     </Screen>
   );

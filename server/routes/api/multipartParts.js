@@ -1,4 +1,5 @@
-import { invalidField, Refusal, tooLarge } from '../../Refusal.js';
+import { limitBodySize } from '../../plugins/limitBodySize.js';
+import { invalidField, Refusal } from '../../Refusal.js';
 
 const MAX_FIELD_NAME_LENGTH = 100;
 
@@ -11,26 +12,12 @@ async function* refuseOnReadError(source) {
   }
 }
 
-/** A chunked body declares no length, and the parser does not limit the bytes that it skips. */
-function limitBodySize(body, maxBytes) {
-  let byteCount = 0;
-  // Paused, so that no data flows before the parser is attached.
-  body.pause().on('data', function countBytes(chunk) {
-    byteCount += chunk.length;
-    if (byteCount <= maxBytes) return;
-    body.off('data', countBytes);
-    // Unlike destroy(), this stops the parser and keeps the connection open for the response.
-    body.emit('error', tooLarge('body', maxBytes));
-  });
-}
-
 /** Yields `{ field, isFile, chunks }` for each part of the request's body. Throws a Refusal for a bad body. */
 export async function* readMultipartParts(request, maxBodyBytes) {
   if (!request.isMultipart()) throw invalidField('body', 'not multipart/form-data');
-  if (Number(request.headers['content-length']) > maxBodyBytes) throw tooLarge('body', maxBodyBytes);
   // The parser would wait forever for a `close` event that has already fired.
   if (request.raw.destroyed) throw invalidField('body', 'the request was aborted');
-  limitBodySize(request.raw, maxBodyBytes);
+  limitBodySize(request, maxBodyBytes);
 
   for await (const { fieldname, filename, file } of refuseOnReadError(request.parts())) {
     if (!fieldname) throw invalidField('body', 'a part has no name');

@@ -16,4 +16,6 @@ export default async function serveAssets(app) {
   for (const [prefix, root] of Object.entries(DIRECTORIES_BY_PREFIX)) {
     await app.register(fastifyStatic, { root, prefix, maxAge: '1h', index: false, decorateReply: false });
   }
+  // A browser requests this URL for a PDF or a photo opened in its own tab.
+  app.get('/favicon.ico', { schema: { hide: true } }, (request, reply) => reply.redirect('/assets/images/icon.svg'));
 }

@@ -4,13 +4,14 @@ import { answerError } from '../apiErrors.js';
 
 const ERROR_KEYS = { 403: 'expired', 404: 'notFound', 413: 'tooLarge', 429: 'rateLimited', 500: 'internal' };
 
-function getStatusCode({ statusCode, validationContext }) {
+function getStatusCode({ statusCode, validationContext }, request) {
   if (validationContext === 'params') return 404;
-  return statusCode < 500 ? statusCode : 500;
+  if (statusCode < 500) return statusCode;
+  return request.isParsingBody ? 400 : 500;
 }
 
 function renderErrorPage(error, request, reply) {
-  const statusCode = getStatusCode(error);
+  const statusCode = getStatusCode(error, request);
   if (statusCode === 500) request.log.error({ err: error }, 'page failed');
   reply.removeHeader('content-disposition');
   return reply.code(statusCode).renderPage('error', { errorKey: ERROR_KEYS[statusCode] ?? 'invalid' });

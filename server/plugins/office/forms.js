@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import fastifyPlugin from 'fastify-plugin';
 import { ValidationError } from 'yup';
 import { MEGABYTE } from '../../limits.js';
-import { tooLarge } from '../../Refusal.js';
+import { limitBodySize } from '../limitBodySize.js';
 
 // A body up to this size is read completely, so that a form with an oversized file keeps its other values.
 const MAX_FORM_BYTES = 30 * MEGABYTE;
@@ -13,6 +13,9 @@ const MAX_FORM_BYTES = 30 * MEGABYTE;
 export default fastifyPlugin(async (app) => {
   app.removeAllContentTypeParsers();
   await app.register(formbody);
+  app.addHook('preValidation', async (request) => {
+    if (request.isMultipart()) limitBodySize(request, MAX_FORM_BYTES);
+  });
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
     // An oversized file is truncated to one byte over the limit, and its field's validation rejects it.
@@ -21,8 +24,13 @@ export default fastifyPlugin(async (app) => {
   });
   await app.register(csrfProtection, { cookieOpts: { ...app.cookieOptions, signed: true }, logLevel: 'info' });
 
-  app.addHook('onRequest', async ({ headers }) => {
-    if (headers['content-length'] > MAX_FORM_BYTES) throw tooLarge('form', MAX_FORM_BYTES);
+  // The multipart parser's errors have no status code, so the error handler recognizes them by this flag.
+  app.decorateRequest('isParsingBody', false);
+  app.addHook('preParsing', async (request) => {
+    request.isParsingBody = true;
+  });
+  app.addHook('preValidation', async (request) => {
+    request.isParsingBody = false;
   });
 
   app.addHook('preValidation', (request, reply, done) => {

@@ -27,7 +27,7 @@ test('office setup: from a new company to its first received report', async ({ p
   expect(fetchedTask.customerName).toBe(task.customerName);
   expect(new Date(fetchedTask.dueAt)).toEqual(new Date('2030-07-01T09:30:00+03:00'));
   await page.reload();
-  await expect(page.getByRole('row', { name: task.customerName })).toContainText('On the phone');
+  await expect(page.getByRole('row', { name: task.customerName })).toContainText('Reached the phone');
 
   const document = reportDocument({ prefix: code.prefix, photos: [photoEntry('Ο καυστήρας')] });
   await server.upload(code, document);

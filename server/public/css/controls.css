@@ -59,6 +59,7 @@
 }
 
 .form-label {
+  display: block;
   margin-bottom: 4px;
   font-size: 0.9375rem;
   font-weight: 500;

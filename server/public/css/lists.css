@@ -23,6 +23,10 @@
   min-width: 0;
 }
 
+.list-item:has(> form) .list-item-main {
+  flex-basis: 16rem;
+}
+
 .list-item-end {
   display: grid;
   flex: none;
@@ -174,7 +178,8 @@
   }
 
   .cell-status > div {
-    justify-content: end;
+    flex-direction: column;
+    align-items: end;
   }
 
   .cell-date > div {

@@ -84,10 +84,12 @@
   font-weight: 500;
 }
 
+.notice p + * {
+  margin-left: auto;
+}
+
 .notice .btn {
   --button-color: var(--tone);
-
-  margin-left: auto;
   text-decoration: underline;
 }
 

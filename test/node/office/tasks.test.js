@@ -44,7 +44,7 @@ test('an edit resets the fetched status', async () => {
   const office = await createTestOffice(server);
   const { id } = await office.createTask();
   await office.fetchPhoneTasks();
-  assert.match((await office.getPage('/office/tasks')).text, /On the phone/);
+  assert.match((await office.getPage('/office/tasks')).text, /Reached the phone/);
   assert.match((await office.postForm(`/office/tasks/${id}`, { ...TASK_FORM, dueTime: '11' })).text, /Not fetched yet/);
 });
 

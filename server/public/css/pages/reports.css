@@ -38,13 +38,16 @@
 }
 
 .date-ranges {
-  margin-top: 4px;
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 16px;
+  font-size: 0.875rem;
+  line-height: 44px;
 }
 
-.date-ranges a {
-  padding-inline: 8px;
-  color: var(--primary);
-  font-size: 0.875rem;
+.date-ranges [aria-current] {
+  font-weight: 700;
+  text-decoration: none;
 }
 
 @media (width < 36rem) {

@@ -1,4 +1,6 @@
 import { vatCheckDigit } from '@fieldslip/rules';
+import sharp from 'sharp';
+import { sampleLogo } from '../samples/pictures.js';
 import { ELEVATOR_JOBS } from './elevatorJobs.js';
 import { REFRIGERATION_JOBS } from './refrigerationJobs.js';
 
@@ -16,7 +18,7 @@ const createCustomer = (vatDigits, name, address, contactName) => ({
 // `sequenceStep` is 1 by default: 2 leaves a gap in the series, and 0 repeats a number.
 
 const REFRIGERATION_COMPANY = {
-  logoColor: '#0b7a8f',
+  createLogo: sampleLogo,
   technicianNames: [
     'Νίκος Δείγματος',
     'Μαρία Παραδείγματος',
@@ -73,8 +75,13 @@ const REFRIGERATION_COMPANY = {
   ],
 };
 
+const ELEVATOR_LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="300">
+  <rect width="300" height="300" rx="48" fill="#8a3b12"/>
+  <path d="M150 50l70 85H80zM150 250l70-85H80z" fill="#fff"/>
+</svg>`;
+
 const ELEVATOR_COMPANY = {
-  logoColor: '#8a3b12',
+  createLogo: () => sharp(Buffer.from(ELEVATOR_LOGO_SVG)).png().toBuffer(),
   technicianNames: ['Νίκος Δείγματος', 'Σοφία Προτύπου'],
   jobs: ELEVATOR_JOBS,
   customers: {

@@ -8,7 +8,6 @@ import { subMonths } from 'date-fns/subMonths';
 import { createOfficeServices } from '../../server/services/office/index.js';
 import { hashSecret } from '../../server/services/secrets.js';
 import { createPdfPrinter } from '../host/pdfPrinter.js';
-import { sampleLogo } from '../samples/pictures.js';
 import { DEMO_COMPANIES } from './companies.js';
 import { buildDocuments } from './documents.js';
 import { createReportFiles, createSampleImages } from './reportFiles.js';
@@ -17,16 +16,42 @@ import { getBusinessTime } from './times.js';
 
 export const logins = JSON.parse(await readFile(new URL('../logins.json', import.meta.url)));
 
-/** Resolves to `{ id, prefix }`. The prefix is a second series, so demo reports use no number of the setup code's own. */
-async function seedTechnician({ services }, company, fullName, setupCode) {
-  const { technician } = await services.technicians.add(company.id, { fullName });
-  await technician.update({
+/** Demo reports are in each technician's second series, so a phone that scans `setupCode` repeats no number. */
+const getDemoPrefix = (setupCode) => setupCode.prefix.replace('1-', '2-');
+
+/** Resolves to a company's `{ letterhead, logo, reports }`, where each report is `{ document, pdf, photos }`. */
+async function renderCompany(printer, sampleImages, { setupCodes }, demo) {
+  const [{ name, vatNumber, address, phone, email }] = setupCodes;
+  const letterhead = { name, vatNumber, address, phone, email };
+  const logo = await demo.createLogo();
+  const reports = [];
+  for (const document of buildDocuments(demo, letterhead, setupCodes.map(getDemoPrefix))) {
+    reports.push({ document, ...(await createReportFiles(printer, document, { ...sampleImages, logo })) });
+  }
+  return { letterhead, logo, reports };
+}
+
+async function renderCompanies() {
+  const sampleImages = await createSampleImages();
+  const printer = createPdfPrinter();
+  try {
+    return await Promise.all(
+      logins.map((login, index) => renderCompany(printer, sampleImages, login, DEMO_COMPANIES[index])),
+    );
+  } finally {
+    await printer.close();
+  }
+}
+
+async function seedTechnician(services, companyId, fullName, setupCode) {
+  const { technician } = await services.technicians.add(companyId, { fullName });
+  // Reserves the prefix that getDemoPrefix returns.
+  await services.series.open(technician, { codePrefix: setupCode.prefix, installationId: randomUUID() });
+  return technician.update({
     tokenHash: hashSecret(setupCode.portalToken),
     codeIssuedAt: subMonths(new Date(), 2),
     lastContactAt: subMinutes(new Date(), 23 * technician.ordinal),
   });
-  const prefix = await services.series.open(technician, { codePrefix: setupCode.prefix, installationId: randomUUID() });
-  return { id: technician.id, prefix };
 }
 
 function buildTask(demo, technicians, { inHours, inDays, hour, status = 'open', isFetched = true, ...task }) {
@@ -48,36 +73,28 @@ function buildTask(demo, technicians, { inHours, inDays, hour, status = 'open', 
   };
 }
 
-async function seedReports({ database, services, printer }, { companyId, demo, technicians, documents, images }) {
+async function seedReports({ database, services }, { companyId, visits, technicians, reports }) {
   const { reportIndex, invoicing } = createOfficeServices({ database, services });
-  for (const [index, document] of documents.entries()) {
-    const technicianId = technicians[demo.visits[index].technician].id;
-    const files = await createReportFiles(printer, document, images);
-    await storeReport(services, { companyId, technicianId, document, ...files });
+  for (const [index, report] of reports.entries()) {
+    await storeReport(services, { companyId, technicianId: technicians[visits[index].technician].id, ...report });
   }
   await reportIndex.indexPendingReports(companyId);
   await database.ReportIndexEntry.update({ receivedAt: database.sequelize.col('signed_at') }, { where: { companyId } });
 
-  const invoicedIds = documents.filter((_, index) => demo.visits[index].isInvoiced).map(({ id }) => id);
+  const invoicedIds = reports.filter((_, index) => visits[index].isInvoiced).map(({ document }) => document.id);
   await invoicing.markReports(companyId, invoicedIds);
 }
 
-async function seedCompany(context, { officeKey, setupCodes }, demo) {
-  const { Company, Task } = context.database;
-  const [{ companyId, name, vatNumber, address, phone, email }] = setupCodes;
-  const letterhead = { name, vatNumber, address, phone, email };
-  const logo = await sampleLogo({ colour: demo.logoColor });
-  const company = await Company.create({ id: companyId, ...letterhead, logo, officeKeyHash: hashSecret(officeKey) });
+async function seedCompany({ database, services }, { officeKey, setupCodes }, demo, { letterhead, logo, reports }) {
+  const [{ companyId }] = setupCodes;
+  await database.Company.create({ id: companyId, ...letterhead, logo, officeKeyHash: hashSecret(officeKey) });
 
   const technicians = [];
   for (const [index, setupCode] of setupCodes.entries()) {
-    technicians.push(await seedTechnician(context, company, demo.technicianNames[index], setupCode));
+    technicians.push(await seedTechnician(services, companyId, demo.technicianNames[index], setupCode));
   }
-  await Task.bulkCreate(demo.tasks.map((task) => ({ companyId, ...buildTask(demo, technicians, task) })));
-
-  const prefixes = technicians.map(({ prefix }) => prefix);
-  const documents = buildDocuments(demo, letterhead, prefixes);
-  await seedReports(context, { companyId, demo, technicians, documents, images: { ...context.sampleImages, logo } });
+  await database.Task.bulkCreate(demo.tasks.map((task) => ({ companyId, ...buildTask(demo, technicians, task) })));
+  await seedReports({ database, services }, { companyId, visits: demo.visits, technicians, reports });
 }
 
 /** Loads the companies of logins.json if the database has no company. Resolves to true if it loaded them. */
@@ -85,15 +102,10 @@ export async function seed({ database, services }) {
   if ((await database.Company.count()) > 0) return false;
   await services.files.prepare();
 
-  const context = { database, services, printer: createPdfPrinter(), sampleImages: await createSampleImages() };
-  try {
-    for (const [index, login] of logins.entries()) await seedCompany(context, login, DEMO_COMPANIES[index]);
-  } catch (error) {
-    // A partially loaded company would make the next run skip seeding.
-    for (const { setupCodes } of logins) await services.erasure.eraseCompany(setupCodes[0].companyId);
-    throw error;
-  } finally {
-    await context.printer.close();
+  // Printing takes seconds. It runs before the first write, so that interrupting it leaves the database empty.
+  const renderedCompanies = await renderCompanies();
+  for (const [index, login] of logins.entries()) {
+    await seedCompany({ database, services }, login, DEMO_COMPANIES[index], renderedCompanies[index]);
   }
   return true;
 }

@@ -1,25 +1,39 @@
 import { chromium } from 'playwright-core';
 import { chromiumOptions } from './chromium.js';
 
-/** Prints HTML on A4 with headless Chromium, which starts at the first print and stays until `close()`. */
+/** Prints HTML on A4 with headless Chromium, which launches on first use and runs until `close()`. */
 export function createPdfPrinter() {
-  let launching;
+  let browserPromise;
+
+  /** Resolves to one PDF buffer per HTML document. They share a page, which is faster than opening one for each. */
+  async function printAll(htmlDocuments) {
+    browserPromise ??= chromium.launch(chromiumOptions());
+    const browser = await browserPromise;
+    // This matches expo-print on an offline Android phone.
+    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    try {
+      const pdfs = [];
+      for (const html of htmlDocuments) {
+        await page.setContent(html);
+        pdfs.push(await page.pdf({ format: 'A4' }));
+      }
+      return pdfs;
+    } finally {
+      await page.close();
+    }
+  }
 
   return {
-    /** Resolves to the PDF's bytes. As on a phone with no signal, the page runs no script and can fetch nothing. */
+    printAll,
+
     async print(html) {
-      const browser = await (launching ??= chromium.launch(chromiumOptions()));
-      const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-      try {
-        await page.setContent(html);
-        return await page.pdf({ format: 'A4' });
-      } finally {
-        await page.close();
-      }
+      const [pdf] = await printAll([html]);
+      return pdf;
     },
 
     async close() {
-      await (await launching)?.close();
+      const browser = await browserPromise;
+      await browser?.close();
     },
   };
 }

@@ -1,5 +1,6 @@
 import AppError from '../../helpers/AppError.js';
 import { reportFolder } from '../reports/reportFiles.js';
+import { isCompletePdf } from '../storage/isCompletePdf.js';
 
 const RECORD = 'UPDATE reports SET pdfPath = ? WHERE id = ?';
 
@@ -8,7 +9,7 @@ export default function createKeptPdfs({ database, device: { files }, trash }) {
   async function find(reportId) {
     const row = await database.first('SELECT pdfPath FROM reports WHERE id = ?', [reportId]);
     if (!row) throw new AppError('errors.reportGone');
-    return row.pdfPath && (await files.exists(row.pdfPath)) ? row.pdfPath : null;
+    return row.pdfPath && (await isCompletePdf(files, row.pdfPath)) ? row.pdfPath : null;
   }
 
   async function adopt(reportId, uri) {
@@ -31,7 +32,7 @@ export default function createKeptPdfs({ database, device: { files }, trash }) {
   }
 
   return {
-    /** The path of a report's PDF, or null if it has none. */
+    /** Resolves to the path of a report's PDF, or null if the file is missing or truncated. */
     find,
 
     /** Takes a printed file in, unless the report was erased or got a PDF while it was printing. */

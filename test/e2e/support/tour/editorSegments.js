@@ -35,7 +35,7 @@ export async function visitEditorModals({ checkpoint, getByKey, goBack, pressBut
   await pressRow(FISH_MARKET.name);
   await pressRow(t('editor.times.arrival.date'));
   await checkpoint('date-picker', getByKey('button', 'common.calendar.next'));
-  await pressButton('common.close');
+  await pressButton('common.cancel');
   await pressButton('editor.times.arrival.pick');
   await checkpoint('time-picker', getByKey('button', 'common.done'));
   await pressButton('common.cancel');

@@ -15,6 +15,16 @@ async function loadTranslations(language) {
   return translations;
 }
 
+/** Caches calls without options. A list translates the same keys in every row, which dominates its rendering time. */
+function memoizeTranslator(translate) {
+  const cache = new Map();
+  return (key, options) => {
+    if (options) return translate(key, options);
+    if (!cache.has(key)) cache.set(key, translate(key));
+    return cache.get(key);
+  };
+}
+
 /** Adds `request.pageLanguage`, from the language cookie or else Accept-Language, and `request.t`. */
 export default fastifyPlugin(async (app) => {
   const resources = {};
@@ -22,6 +32,7 @@ export default fastifyPlugin(async (app) => {
   const i18n = createInstance();
   // Nunjucks escapes all output.
   await i18n.init({ resources, interpolation: { escapeValue: false } });
+  const translators = new Map(LANGUAGES.map((language) => [language, memoizeTranslator(i18n.getFixedT(language))]));
 
   await app.register(accepts);
   app.decorateRequest('pageLanguage', {
@@ -32,7 +43,7 @@ export default fastifyPlugin(async (app) => {
   });
   app.decorateRequest('t', {
     getter() {
-      return i18n.getFixedT(this.pageLanguage);
+      return translators.get(this.pageLanguage);
     },
   });
 });

@@ -13,13 +13,21 @@ export async function createSampleImages() {
   };
 }
 
-/** Prints `document` with the app's template. Resolves to the `{ pdf, photos }` that a phone would upload. */
-export async function createReportFiles(printer, document, { logo, photos, customerSignature, technicianSignature }) {
+function renderHtml(document, { logo, photos, customerSignature, technicianSignature }) {
   const encodedImages = {
     logo: logo.toString('base64'),
     photos: Object.fromEntries(document.photos.map(({ id }, index) => [id, photos[index].toString('base64')])),
     signatures: { customer: customerSignature.toString('base64'), technician: technicianSignature.toString('base64') },
   };
-  const pdf = await printer.print(renderReportHtml(document, encodedImages, { pageMargin: CSS_PAGE_MARGIN }));
-  return { pdf, photos: photos.slice(0, document.photos.length) };
+  return renderReportHtml(document, encodedImages, { pageMargin: CSS_PAGE_MARGIN });
+}
+
+/** Prints `documents` with the app's template. Resolves to each one's `{ document, pdf, photos }`. */
+export async function printReports(printer, documents, images) {
+  const pdfs = await printer.printAll(documents.map((document) => renderHtml(document, images)));
+  return documents.map((document, index) => ({
+    document,
+    pdf: pdfs[index],
+    photos: images.photos.slice(0, document.photos.length),
+  }));
 }

@@ -10,7 +10,7 @@ import { hashSecret } from '../../server/services/secrets.js';
 import { createPdfPrinter } from '../host/pdfPrinter.js';
 import { DEMO_COMPANIES } from './companies.js';
 import { buildDocuments } from './documents.js';
-import { createReportFiles, createSampleImages } from './reportFiles.js';
+import { createSampleImages, printReports } from './reportFiles.js';
 import { storeReport } from './storeReport.js';
 import { getBusinessTime } from './times.js';
 
@@ -24,10 +24,8 @@ async function renderCompany(printer, sampleImages, { setupCodes }, demo) {
   const [{ name, vatNumber, address, phone, email }] = setupCodes;
   const letterhead = { name, vatNumber, address, phone, email };
   const logo = await demo.createLogo();
-  const reports = [];
-  for (const document of buildDocuments(demo, letterhead, setupCodes.map(getDemoPrefix))) {
-    reports.push({ document, ...(await createReportFiles(printer, document, { ...sampleImages, logo })) });
-  }
+  const documents = buildDocuments(demo, letterhead, setupCodes.map(getDemoPrefix));
+  const reports = await printReports(printer, documents, { ...sampleImages, logo });
   return { letterhead, logo, reports };
 }
 

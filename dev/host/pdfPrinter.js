@@ -7,7 +7,8 @@ export function createPdfPrinter() {
 
   /** Resolves to one PDF buffer per HTML document. They share a page, which is faster than opening one for each. */
   async function printAll(htmlDocuments) {
-    browserPromise ??= chromium.launch(chromiumOptions());
+    // Playwright's handlers for these signals close the browser but keep this process alive.
+    browserPromise ??= chromium.launch({ ...chromiumOptions(), handleSIGTERM: false, handleSIGHUP: false });
     const browser = await browserPromise;
     // This matches expo-print on an offline Android phone.
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });

@@ -2,9 +2,9 @@ import { formatClock, formatDay, toTimestamp } from '@fieldslip/rules';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { spacing } from '../../core/theme.js';
+import { sizes, spacing } from '../../core/theme.js';
 import { taskGroupOf } from '../../helpers/taskTimes.js';
 import layout from '../../styles/layout.js';
 import Button from '../atoms/Button.jsx';
@@ -13,7 +13,13 @@ import StripeCard from '../molecules/StripeCard.jsx';
 const TONES = { overdue: 'danger', open: 'info', started: 'warning', done: 'success' };
 const RELATIVE_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 const MAX_NOTE_LINES = 3;
-const MAX_NOTE_LENGTH = 120;
+// In dp, with an allowance for the card's padding and for word wrapping.
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+function estimateLineCount(text, { width, fontScale }) {
+  const charactersPerLine = Math.min(width, sizes.content) / (AVERAGE_CHARACTER_WIDTH * fontScale);
+  return text.split('\n').reduce((count, line) => count + Math.max(1, Math.ceil(line.length / charactersPerLine)), 0);
+}
 
 function getDisplayState(task, now) {
   const group = taskGroupOf(task, now);
@@ -24,12 +30,13 @@ function getDisplayState(task, now) {
 
 export default function TaskCard({ task, now, onPress, onCall }) {
   const { t } = useTranslation();
+  const windowDimensions = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const { customerName, address, workType, notes, phone } = task;
   const state = getDisplayState(task, now);
   const dueAt = toTimestamp(new Date(task.dueAt));
   const relativeDay = RELATIVE_DAYS[differenceInCalendarDays(dueAt, now)];
-  const isTruncated = !isExpanded && (notes.length > MAX_NOTE_LENGTH || notes.split('\n').length > MAX_NOTE_LINES);
+  const isTruncated = !isExpanded && estimateLineCount(notes, windowDimensions) > MAX_NOTE_LINES;
 
   const due = (
     <>

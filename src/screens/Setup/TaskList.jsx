@@ -23,11 +23,11 @@ export default function TaskList({ companyId }) {
   const { data: status } = useOfficeStatus(companyId);
   const query = useServiceQuery(['tasks', companyId], ({ sync }) => sync.tasks(companyId));
   const { refresh, refreshing } = useRefresh();
-  const open = useOpenDraft((drafts, taskId) => drafts.startForTask(companyId, taskId));
-  const call = useCall();
+  const openTask = useOpenDraft((drafts, taskId) => drafts.startForTask(companyId, taskId));
+  const callPhone = useCall();
 
   if (!status?.hasPortal) return null;
-  const tasksIn = (...groups) => (query.data ?? []).filter((task) => groups.includes(taskGroupOf(task, now)));
+  const filterTasks = (...groups) => (query.data ?? []).filter((task) => groups.includes(taskGroupOf(task, now)));
   return (
     <>
       <SectionHeading
@@ -37,22 +37,22 @@ export default function TaskList({ companyId }) {
         style={styles.heading}
       />
       <RefreshHint status={status} />
-      {tasksIn('today', 'later').length > 0 && <ReminderHint />}
       <LoadState query={query}>
-        {tasksIn('overdue', 'today', 'later').length === 0 && !status.needsRescan && (
+        {filterTasks('overdue', 'today', 'later').length === 0 && !status.needsRescan && (
           <QuietText>{t('sync.tasks.none')}</QuietText>
         )}
         {TASK_GROUPS.map((group) => (
           <TaskGroup
             key={`${companyId} ${group}`}
             group={group}
-            tasks={tasksIn(group)}
+            tasks={filterTasks(group)}
             now={now}
-            onOpen={open.run}
-            onCall={call}
+            onOpen={openTask.run}
+            onCall={callPhone}
           />
         ))}
       </LoadState>
+      {filterTasks('today', 'later').length > 0 && <ReminderHint />}
     </>
   );
 }

@@ -11,6 +11,9 @@ import useAction from '../../hooks/useAction.js';
 import useOnline from '../../hooks/useOnline.js';
 import layout from '../../styles/layout.js';
 
+// The footer does not scroll. Home shows a server's reason in full.
+const MAX_REASON_LINES = 3;
+
 const CHIPS = {
   none: { tone: 'neutral', icon: 'cellphone' },
   pending: { tone: 'info', icon: 'clock-outline' },
@@ -19,7 +22,7 @@ const CHIPS = {
   done: { tone: 'success', icon: 'cloud-check-outline' },
 };
 
-function reasonOf({ needsRescan, refusal, uploads, hasAddress, error }, isOnline, t) {
+function describeDelay({ needsRescan, refusal, uploads, hasAddress, error }, isOnline, t) {
   if (needsRescan) return t('sync.problem.unauthorized');
   if (refusal) return describeError(refusal, t);
   if (!uploads) return t('sync.unsent.paused');
@@ -28,7 +31,7 @@ function reasonOf({ needsRescan, refusal, uploads, hasAddress, error }, isOnline
   return error && `${describeError(error, t)} ${t('sync.upload.willRetry')}`;
 }
 
-/** A signed report's upload chip, what holds it up, and the button that helps. Nothing for a report that stays here. */
+/** A signed report's upload chip, action button and error. Renders nothing if uploads are off and it was never queued. */
 export default function UploadStatus({ reportId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,30 +41,37 @@ export default function UploadStatus({ reportId }) {
 
   if (!status || (status.uploadState === 'none' && !status.uploads)) return null;
   const state = status.uploadState === 'pending' && status.isSending ? 'sending' : status.uploadState;
-  const isHeldUp = state === 'pending' || state === 'failed';
-  const reason = isHeldUp && reasonOf(status, isOnline, t);
-  const mustScan = isHeldUp && status.needsRescan;
+  const isUnsent = state === 'pending' || state === 'failed';
+  const reason = isUnsent && describeDelay(status, isOnline, t);
+  const needsRescan = isUnsent && status.needsRescan;
 
   return (
-    <View style={layout.row}>
-      <View role="status" aria-label={t('sync.upload.label')} aria-live="polite" style={styles.state}>
-        <Badge {...CHIPS[state]}>{t(`sync.upload.state.${state}`)}</Badge>
-        {Boolean(reason) && <QuietText>{reason}</QuietText>}
+    <View style={styles.container}>
+      <View style={[layout.wrap, styles.controls]}>
+        <View role="status" aria-label={t('sync.upload.label')} aria-live="polite">
+          <Badge {...CHIPS[state]}>{t(`sync.upload.state.${state}`)}</Badge>
+        </View>
+        {needsRescan && (
+          <Button kind="outlined" onPress={() => navigation.navigate('Scan')}>
+            {t('sync.rescan.action')}
+          </Button>
+        )}
+        {!needsRescan && status.uploads && (
+          <Button kind="outlined" loading={state === 'sending'} disabled={state === 'done'} onPress={send.run}>
+            {t(state === 'failed' ? 'common.retry' : 'sync.upload.action')}
+          </Button>
+        )}
       </View>
-      {mustScan && (
-        <Button kind="outlined" onPress={() => navigation.navigate('Scan')}>
-          {t('sync.rescan.action')}
-        </Button>
-      )}
-      {!mustScan && status.uploads && (
-        <Button kind="outlined" loading={state === 'sending'} disabled={state === 'done'} onPress={send.run}>
-          {t(state === 'failed' ? 'common.retry' : 'sync.upload.action')}
-        </Button>
+      {Boolean(reason) && (
+        <QuietText aria-live="polite" numberOfLines={MAX_REASON_LINES}>
+          {reason}
+        </QuietText>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  state: { flex: 1, gap: spacing.xs },
+  container: { gap: spacing.xs },
+  controls: { alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,13 +1,13 @@
 import i18n from '../../../i18n.js';
 import { barcodePng } from './fakeCamera.js';
 import { test as base, expect } from './fixtures.js';
+import { getButton } from './signing.js';
 
-export { expect };
+export { expect, getButton };
 
 export const COMPANY_NAME = 'Δείγμα Ψυκτική Ε.Π.Ε.';
 export const TASK_CUSTOMER = 'Example Bakery';
 
-export const getButton = (phone, name) => phone.getByRole('button', { name, exact: true });
 export const getTaskCard = (phone, customerName = TASK_CUSTOMER) => phone.getByRole('button', { name: customerName });
 export const getUploadStatus = (phone) => phone.getByRole('status', { name: 'Upload status' });
 export const getNotice = (phone, text) => phone.getByRole('status').filter({ hasText: text });

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../linkedPhone.js';
 import { createMemoryDevice } from '../memoryDevice.js';
 import { LOGO_PNG, startPhone } from '../phone.js';
 import { createFaultyNetwork } from './network.js';
+import { createReusableSqlite } from './reusableSqlite.js';
 
 const START_TIME = new Date('2027-03-27T08:00:00Z');
 
@@ -15,6 +16,8 @@ export const OFFICE_DETAILS = [
   { name: 'Πρώτη Ε.Π.Ε.', vatNumber: '999000018', logo: LOGO_PNG },
   { name: 'Δεύτερη Α.Ε.', vatNumber: '099900015' },
 ];
+
+const sqlitePool = Array.from({ length: PHONE_COUNT }, createReusableSqlite);
 
 function createOffice(memoryBackend, details) {
   const office = memoryBackend.addOffice(details);
@@ -36,7 +39,7 @@ export const createLink = (office, fields) => ({
 });
 
 /** A phone: the real `app` on a `device` and a `network`, and its model in `links`, a Map keyed by office. */
-function createPhone(simulation, memoryBackend) {
+function createPhone(simulation, memoryBackend, sqlite) {
   const phone = {
     clockOffsetMs: 0,
 
@@ -54,6 +57,7 @@ function createPhone(simulation, memoryBackend) {
 
     async install() {
       const device = createMemoryDevice();
+      device.sqlite = sqlite;
       device.now = () => new Date(simulation.clock.now + phone.clockOffsetMs);
       // sharp runs on the thread pool, which would make the order of events differ between runs of one seed.
       device.images.render = async (uri) => ({
@@ -67,7 +71,7 @@ function createPhone(simulation, memoryBackend) {
 
     async uninstall() {
       await phone.app.stop();
-      phone.device.sqlite.close();
+      await sqlite.remove();
     },
 
     getCompanyId: async (office) => (await phone.app.companies.match({ remoteCompanyId: office.id })).company.id,
@@ -104,7 +108,7 @@ export async function startSimulation() {
       clock.uninstall();
     },
   };
-  simulation.phones = Array.from({ length: PHONE_COUNT }, () => createPhone(simulation, memoryBackend));
+  simulation.phones = sqlitePool.map((sqlite) => createPhone(simulation, memoryBackend, sqlite));
   for (const phone of simulation.phones) await phone.install();
   return simulation;
 }

@@ -20,7 +20,7 @@ async function checkEveryWrite(name, scenario) {
   const operation = await prepareScenario(scenario);
   console.log(`${name}: ${operation.writeCount} writes, ${FAULT_MODES.length} fault modes`);
   for (const mode of FAULT_MODES) {
-    for (let writeIndex = 0; writeIndex < operation.writeCount; writeIndex += 1) {
+    for (let writeIndex = 0; writeIndex <= operation.writeCount; writeIndex += 1) {
       await checkFault(operation, { mode, writeIndex });
     }
   }
@@ -36,7 +36,7 @@ async function checkSequence(seed) {
         const [name, scenario] = faker.helpers.objectEntry(SCENARIOS);
         operation = await prepareOperation(app, environment, scenario);
         const mode = faker.helpers.arrayElement(FAULT_MODES);
-        const writeIndex = faker.number.int(operation.writeCount - 1);
+        const writeIndex = faker.number.int(operation.writeCount);
         steps.push(`${name} (mode=${mode}, writeIndex=${writeIndex})`);
         await runWithFault(app, operation, { mode, writeIndex });
       }

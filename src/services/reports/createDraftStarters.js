@@ -3,6 +3,7 @@ import AppError from '../../helpers/AppError.js';
 import { requireActiveCompany } from '../companies/companyRows.js';
 import { matchCustomer, readCustomer } from '../customers/customerRows.js';
 import { latestVisitId } from '../history/summaries.js';
+import { journalFiles } from '../storage/fileJournal.js';
 import { blankForm, continuationFields, correctionFields, customerFields, taskFields } from './draftForms.js';
 import { customerContent } from './formContent.js';
 import { newReportPath } from './reportFiles.js';
@@ -16,6 +17,8 @@ async function requireReport(tx, id, { correction }) {
     throw new AppError('errors.alreadyCorrected', { values: { number: report.number } });
   return report;
 }
+
+const listPhotoPaths = ({ photos = [] }) => photos.flatMap(({ path, printPath }) => [path, printPath]);
 
 const updateCorrectionState = (tx, draftId, report, isCorrection) =>
   tx.run('UPDATE drafts SET isCorrection = ?, customerRemarks = ? WHERE reportId = ?', [
@@ -68,6 +71,7 @@ export function createDraftStarters(core) {
       await database.transaction(async (tx) => {
         await draftStore.writeForm(tx, id, { ...blankForm(device.now()), ...fields });
         await updateCorrectionState(tx, id, report, correction);
+        await journalFiles(tx, device, listPhotoPaths(fields));
       });
     });
 
@@ -82,6 +86,7 @@ export function createDraftStarters(core) {
         async writeRows(tx, fields) {
           await insertDraft(tx, { id, companyId, caseId, previousReportId: reportId }, fields);
           await updateCorrectionState(tx, id, report, correction);
+          await journalFiles(tx, device, listPhotoPaths(fields));
         },
       });
       return id;

@@ -1,6 +1,7 @@
 import { LIMITS, toTimestamp } from '@fieldslip/rules';
 import AppError from '../../helpers/AppError.js';
 import { printCopyOptions } from '../pdf/printCopy.js';
+import { journalFiles } from '../storage/fileJournal.js';
 import { newReportPath } from './reportFiles.js';
 
 const PENDING_PICK_KEY = 'pickingFor';
@@ -19,6 +20,7 @@ export function createPhotos({ database, device, draftStore }) {
 
   async function withPrintCopy(draftId, photo) {
     const copy = await storeRendered(draftId, 'print.jpg', await files.uriOf(photo.path), printCopyOptions(photo));
+    await database.transaction((tx) => journalFiles(tx, device, [photo.path, copy.path]));
     return { ...photo, printPath: copy.path };
   }
 

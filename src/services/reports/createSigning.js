@@ -1,6 +1,7 @@
 import { cleanText, REPORT_FORMAT, reportContentSchema, shortText, toTimestamp } from '@fieldslip/rules';
 import i18n from '../../../i18n.js';
 import AppError from '../../helpers/AppError.js';
+import { journalFiles } from '../storage/fileJournal.js';
 import { draftImages } from './createDraftStore.js';
 import { refuseUnready } from './draftChecks.js';
 import { finalize } from './finalize.js';
@@ -86,6 +87,7 @@ export function createSigning(core) {
           // Pins a technician's name that was only filled in from Settings.
           await draftStore.writeForm(tx, id, draft.form);
           await tx.insert('signatures', signature);
+          await journalFiles(tx, device, [signature.pngPath, logoPath]);
           await tx.update('reports', id, { document: JSON.stringify(content), logoPath });
         });
         await rememberTechnicianName(content.technician);
@@ -97,6 +99,7 @@ export function createSigning(core) {
         await database.transaction(async (tx) => {
           await dropSignature(tx, draft, 'technician');
           await tx.insert('signatures', signature);
+          await journalFiles(tx, device, [signature.pngPath]);
         });
         await trash.empty();
       }),

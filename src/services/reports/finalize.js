@@ -4,6 +4,7 @@ import { requireActiveCompany } from '../companies/companyRows.js';
 import { nextFreeNumber } from '../companies/numbering.js';
 import { fileUnderCase } from '../customers/caseRows.js';
 import { rememberCustomer } from '../customers/customerRows.js';
+import { journalFiles } from '../storage/fileJournal.js';
 import { draftImages } from './createDraftStore.js';
 import { refuseUnready } from './draftChecks.js';
 import { finalizeProblems } from './formProblems.js';
@@ -76,6 +77,7 @@ export const finalize = ({ database, device, draftStore, trash }, id) =>
         colleagueIds: form.colleagues.map((colleague) => colleague.id),
       };
       await storeSignedReport(tx, report, device.newId);
+      if (draft.signatures.technician.isDefault) await journalFiles(tx, device, [images.signatures.technician]);
       await fileUnderCase(tx, report);
       await tx.update('companies', companyId, { nextNumber: numbering.sequence + 1 });
       if (draft.taskId) await completeTask(tx, draft);

@@ -1,3 +1,5 @@
+import { deleteJournalEntries } from './fileJournal.js';
+
 export const SHARE_FOLDER = 'cache/share';
 
 const MARK = 'INSERT OR REPLACE INTO trash (path, isReserved) SELECT value, ? FROM json_each(?)';
@@ -21,7 +23,10 @@ export function createTrash({ database, device: { files } }) {
     if (paths.length > 0) await release(database, paths);
   }
 
-  const add = (tx, paths) => tx.run(MARK, [false, JSON.stringify(paths)]);
+  async function add(tx, paths) {
+    await deleteJournalEntries(tx, paths);
+    await tx.run(MARK, [false, JSON.stringify(paths)]);
+  }
 
   /** Deletes the entries for `paths` and for anything below them, so that a stale entry cannot delete a live file. */
   const release = (tx, paths) => tx.run(DELETE_ENTRIES, [JSON.stringify(paths)]);

@@ -3,6 +3,7 @@ import { draftImages } from '../reports/createDraftStore.js';
 import { imagePaths, reportFolder } from '../reports/reportFiles.js';
 import { SETTINGS_FOLDER } from '../settings/openSettings.js';
 import { SHARE_FOLDER } from './createTrash.js';
+import { deleteJournalEntries, replayJournal } from './fileJournal.js';
 
 async function clearCache({ device: { files }, photos }) {
   await files.remove(SHARE_FOLDER);
@@ -24,6 +25,7 @@ async function removeOrphanedFiles({ database, device, draftStore, settings, tra
     const referencedPaths = [...imagePaths(draftImages(draft)), ...originalPaths];
     orphanedPaths.push(...(await trash.findOrphans(reportFolder(reportId), referencedPaths)));
   }
+  await deleteJournalEntries(database, orphanedPaths);
   for (const path of orphanedPaths) await device.files.remove(path);
 }
 
@@ -32,7 +34,7 @@ async function removeOrphanedFiles({ database, device, draftStore, settings, tra
  * lists no signed report's directory, so its duration does not grow with the history.
  */
 export async function sweep(core) {
-  for (const runStep of [clearCache, emptyTrash, removeOrphanedFiles]) {
+  for (const runStep of [clearCache, emptyTrash, replayJournal, removeOrphanedFiles]) {
     // On a full disk the steps that write fail, and the others must still free space. The next start retries.
     await runStep(core).catch(() => {});
   }

@@ -8,7 +8,7 @@ import { storedData, storedFiles, storedRows } from '../../support/storedData.js
 
 /** What a restore must give back exactly: all but drafts, which get new ids, and this phone's own link to an office. */
 async function lastingData(phone) {
-  const { drafts, restored_drafts, companies, assigned_tasks: tasks, ...rows } = await storedRows(phone);
+  const { drafts, restored_drafts, file_journal, companies, assigned_tasks: tasks, ...rows } = await storedRows(phone);
   const isOfDraft = (text) => drafts.some(({ reportId }) => text.includes(reportId));
   return {
     ...rows,

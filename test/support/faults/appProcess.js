@@ -55,8 +55,8 @@ export async function withApp({ storage, backend }, work) {
 
   const app = {
     /** Ends the process without any shutdown step and starts a new one, injecting `fault` into its start-up. */
-    async restart(fault = null) {
-      const remainingStorage = storageAtKill ?? device.captureStorage();
+    async restart(fault = null, transformStorage = (captured) => captured) {
+      const remainingStorage = transformStorage(storageAtKill ?? device.captureStorage());
       device.dispose();
       await launch(remainingStorage, fault);
     },

@@ -2,8 +2,10 @@
  * - `ioError`: one write fails.
  * - `diskFull`: one write fails, and so does every later write that needs space.
  * - `kill`: the process ends in the middle of a write.
+ * - `powerCut`: like `kill`, and the files that the operation wrote are truncated, emptied or lost.
  */
-export const FAULT_MODES = ['ioError', 'diskFull', 'kill'];
+export const FAULT_MODES = ['ioError', 'diskFull', 'kill', 'powerCut'];
+export const FATAL_MODES = ['kill', 'powerCut'];
 
 const WRITING_SCRIPT = /COMMIT|CREATE|wal_checkpoint/;
 
@@ -47,7 +49,7 @@ function interceptDatabaseWrites({ sqlite }, intercept) {
 
 /**
  * Intercepts every write of a memory device. After `arm({ mode, writeIndex })`, the write with that zero-based index
- * is applied partially and throws. In `kill` mode `onKill` is called at that instant, to capture the storage.
+ * is applied partially and throws. In a fatal mode `onKill` is called at that instant, to capture the storage.
  */
 export function createFaultInjector(device, onKill) {
   let fault = null;
@@ -66,7 +68,7 @@ export function createFaultInjector(device, onKill) {
       writeCount += 1;
       if (shouldFail(writeIndex, needsSpace)) {
         applyPartially?.(...args);
-        if (fault.mode === 'kill') onKill();
+        if (FATAL_MODES.includes(fault.mode)) onKill();
         throw new Error(`${fault.mode === 'diskFull' ? 'ENOSPC' : 'EIO'}: injected into ${methodName}`);
       }
       if (freesSpace && fault?.mode === 'diskFull') fault = null;

@@ -4,6 +4,8 @@ import { createMemoryBackend } from '../../../dev/backend/index.js';
 import { BAKERY } from '../busyPhone.js';
 import { LOGO_PNG } from '../phone.js';
 import { withApp } from './appProcess.js';
+import { FATAL_MODES } from './faultInjector.js';
+import { damageUnsyncedFiles } from './powerCut.js';
 import {
   assertDatabaseIntegrity,
   assertNoOrphanedFiles,
@@ -51,16 +53,30 @@ function assertNothingLost(state, { isResumable, initialState, expectedState }) 
   assert.deepEqual(lostRows, []);
 }
 
+async function restartAfterPowerCut(app, operation, { writeIndex }) {
+  const syncedFiles = new Map(operation.storage.files);
+  await app.restart(null, (storage) => damageUnsyncedFiles(storage, (path) => !syncedFiles.has(path), writeIndex));
+  const { phone } = app;
+  if (operation.needsRerunAfterPowerCut) await operation.run(phone);
+  // Every use of a PDF goes through `ensure`, which prints a damaged one again.
+  for (const { id } of await phone.database.all('SELECT id FROM reports WHERE pdfPath IS NOT NULL')) {
+    await phone.pdf.ensure(id);
+  }
+}
+
 /**
  * Runs `operation` with `fault`. An acknowledged operation must be stored; a failed one must lose nothing, and a retry
- * must give the reference run's state. After an `ioError` the retry happens without a restart.
+ * must give the reference run's state. After an `ioError` the retry happens without a restart. A `writeIndex` equal
+ * to the operation's `writeCount` places the fault right after the operation.
  */
 export async function runWithFault(app, operation, fault) {
   app.injector.arm(fault);
   const [{ status }] = await Promise.allSettled([operation.run(app.phone)]);
-  const wasAcknowledged = status === 'fulfilled' && fault.mode !== 'kill';
+  const wasKilled = FATAL_MODES.includes(fault.mode) && app.injector.getWriteCount() > fault.writeIndex;
+  const wasAcknowledged = status === 'fulfilled' && !wasKilled;
 
   if (fault.mode === 'ioError') app.injector.arm(null);
+  else if (fault.mode === 'powerCut') await restartAfterPowerCut(app, operation, fault);
   else await app.restart(app.injector.isDiskFull() ? FULL_DISK : null);
 
   const state = await readState(app.phone);

@@ -151,6 +151,8 @@ export const SCENARIOS = {
   },
 
   restore: {
+    // The files of restored reports are not journaled, since the backup still has them.
+    needsRerunAfterPowerCut: true,
     isResumable: true,
     async prepare() {
       const otherPhone = await startPhone();

@@ -11,7 +11,7 @@ const TRANSIENT_COLUMNS = ['refreshProblem', 'refreshedAt', 'reminderId', 'remin
 const omitTransientColumns = (key, value) => (TRANSIENT_COLUMNS.includes(key) ? undefined : value);
 
 async function serializeRows(phone) {
-  const { trash, ...rowsByTable } = await storedRows(phone);
+  const { trash, file_journal, ...rowsByTable } = await storedRows(phone);
   return Object.entries({ ...rowsByTable, settings: [phone.settings.get()] }).flatMap(([table, rows]) =>
     rows.map((row) => `${table} ${JSON.stringify(row, omitTransientColumns)}`),
   );

@@ -36,6 +36,7 @@ export async function applyRestore(core, { archives }, choices, job) {
   const outcome = { reports: 0, drafts: 0, alreadyHere: 0, missingPdfs: 0 };
   const total = archives.reduce((sum, { reports, drafts }) => sum + reports + drafts, 0);
   const shared = { ...core, outcome, advance: createProgress(total, job), customerIds: new Map() };
+  await shared.advance(0);
 
   for (const { path } of archives) {
     // `planRestore` has verified this private copy, and CRC-32 is the largest JavaScript cost of a restore.

@@ -2,6 +2,7 @@ import { foldText } from '@fieldslip/rules';
 import { matchCompany, readCompany } from '../../companies/companyRows.js';
 import { LOGOS_FOLDER } from '../../companies/createCompanies.js';
 import { completeTask } from '../../reports/finalize.js';
+import { journalFiles } from '../../storage/fileJournal.js';
 import { listFiles } from '../archive/layout.js';
 
 /** A company added by hand takes its office's series on being linked, as it does at a scan. */
@@ -14,11 +15,13 @@ async function findLocal(tx, company, choice) {
 }
 
 // If the transaction fails, the start-up sweep deletes the unreferenced file.
-async function restoreLogo(tx, { device: { files, newId }, trash }, archive, { logoPath }) {
+async function restoreLogo(tx, { device, trash }, archive, { logoPath }) {
+  const { files, newId } = device;
   const file = listFiles('manifest', archive.manifest).find(({ path }) => path === logoPath);
   if (!file) return null;
   const path = (await files.exists(logoPath)) ? `${LOGOS_FOLDER}/${newId()}.png` : logoPath;
   await files.write(path, await archive.readFile(file));
+  await journalFiles(tx, device, [path]);
   await trash.release(tx, [path]);
   return path;
 }

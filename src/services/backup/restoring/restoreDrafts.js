@@ -1,10 +1,11 @@
 import { eraseReports } from '../../reports/eraseReports.js';
 import { reportFolder } from '../../reports/reportFiles.js';
 import { storeWithFiles } from '../../reports/storeWithFiles.js';
+import { journalFiles } from '../../storage/fileJournal.js';
 import { listFiles } from '../archive/layout.js';
 import { readDraftRecord } from '../saving/readRecords.js';
 
-async function insertDraft(tx, newId, id, draft, moved) {
+async function insertDraft(tx, newId, id, draft, mapPath) {
   const { companyId, caseId, previousReportId, taskId, createdAt, form, customerRemarks, isCorrection } = draft;
   const taskHasDraft = await tx.first(`SELECT 1 FROM reports WHERE companyId = ? AND taskId = ? AND status = 'draft'`, [
     companyId,
@@ -17,14 +18,14 @@ async function insertDraft(tx, newId, id, draft, moved) {
     previousReportId,
     taskId: taskHasDraft ? null : taskId,
     createdAt,
-    logoPath: moved(draft.logoPath),
+    logoPath: mapPath(draft.logoPath),
     document: draft.frozenContent && JSON.stringify({ ...draft.frozenContent, id }),
   });
   const photos = form.photos.map((photo) => ({
     ...photo,
-    path: moved(photo.path),
-    printPath: moved(photo.printPath),
-    originalPath: moved(photo.originalPath),
+    path: mapPath(photo.path),
+    printPath: mapPath(photo.printPath),
+    originalPath: mapPath(photo.originalPath),
   }));
   await tx.insert('drafts', {
     reportId: id,
@@ -34,7 +35,7 @@ async function insertDraft(tx, newId, id, draft, moved) {
     wasRestored: true,
   });
   for (const { role, signerName, pngPath, signedAt } of draft.signatures) {
-    await tx.insert('signatures', { id: newId(), reportId: id, role, signerName, pngPath: moved(pngPath), signedAt });
+    await tx.insert('signatures', { id: newId(), reportId: id, role, signerName, pngPath: mapPath(pngPath), signedAt });
   }
 }
 
@@ -42,14 +43,16 @@ async function insertDraft(tx, newId, id, draft, moved) {
 function storeUnderNewId(restore, draft, { readFile, replacesOriginal = false }) {
   const { device, trash } = restore;
   const id = device.newId();
-  const moved = (path) => path && reportFolder(id) + path.slice(reportFolder(draft.id).length);
+  const mapPath = (path) => path && reportFolder(id) + path.slice(reportFolder(draft.id).length);
   return storeWithFiles(restore, [id], {
     async writeFiles() {
-      for (const file of listFiles('drafts', draft)) await device.files.write(moved(file.path), await readFile(file));
+      for (const file of listFiles('drafts', draft)) await device.files.write(mapPath(file.path), await readFile(file));
     },
     async writeRows(tx) {
       if (replacesOriginal) await eraseReports({ tx, trash }, [draft]);
-      await insertDraft(tx, device.newId, id, draft, moved);
+      await insertDraft(tx, device.newId, id, draft, mapPath);
+      const paths = listFiles('drafts', draft).map(({ path }) => mapPath(path));
+      await journalFiles(tx, device, paths);
       await tx.run('INSERT OR IGNORE INTO restored_drafts (originalId) VALUES (?)', [draft.id]);
     },
   });

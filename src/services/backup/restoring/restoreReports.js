@@ -1,6 +1,7 @@
 import { storeSignedReport } from '../../reports/signedReports.js';
 import { storeWithFiles } from '../../reports/storeWithFiles.js';
 import { listFiles } from '../archive/layout.js';
+import { repairImages } from './repairImages.js';
 import { restoreCase, restoreCustomer } from './restoreCustomers.js';
 import { moveDraftAside } from './restoreDrafts.js';
 
@@ -70,7 +71,10 @@ export async function restoreReports(restore, page) {
       newReports.delete(id);
     }
   }
-  await advance(existingReports.length);
+  for (const report of existingReports) {
+    await repairImages(restore, report);
+    await advance();
+  }
 
   await storeWithFiles(restore, [...newReports.keys()], {
     async writeFiles() {

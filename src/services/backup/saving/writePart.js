@@ -16,11 +16,10 @@ function fileNameOf({ createdAt, part, isLastPart }) {
   return `Fieldslip-backup-${createdAt.slice(0, 10)}${suffix}.zip`;
 }
 
-async function readWithPdf({ database, device, pdf }, id) {
+async function readWithPdf({ database, pdf }, id) {
   const report = await database.snapshot((tx) => readReportRecord(tx, id));
-  if (!report || (report.pdfPath && (await device.files.exists(report.pdfPath)))) return report;
-  // A report is safe without its PDF, which can be printed again from what is saved.
-  return { ...report, pdfPath: await pdf.ensure(id).catch(() => null) };
+  // A print failure does not stop the backup, since the PDF can be printed again from the document.
+  return report && { ...report, pdfPath: await pdf.ensure(id).catch(() => null) };
 }
 
 /** Adds drafts and reports in the order that they were stored, from `after` until the part is full. */

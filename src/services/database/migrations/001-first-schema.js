@@ -237,6 +237,8 @@ export default `
 
   CREATE TABLE restored_drafts (originalId TEXT PRIMARY KEY NOT NULL);
 
+  CREATE TABLE file_journal (path TEXT PRIMARY KEY NOT NULL, writtenAtMs INTEGER NOT NULL, bytes BLOB NOT NULL);
+
   CREATE TABLE trash (path TEXT PRIMARY KEY NOT NULL, isReserved INTEGER NOT NULL DEFAULT 0);
 
   CREATE TRIGGER reports_no_update BEFORE UPDATE OF ${SIGNED_COLUMNS} ON reports WHEN OLD.status <> 'draft' ${REFUSE}

@@ -25,9 +25,11 @@ export default fastifyPlugin(async (app) => {
 
   app.decorateRequest('company', null);
 
-  app.decorateRequest('startSession', async function ({ id, officeKeyHash }) {
-    await this.session.regenerate();
-    Object.assign(this.session, { companyId: id, officeKeyHash });
+  app.decorateReply('startSession', async function ({ id, officeKeyHash }) {
+    await this.request.session.regenerate();
+    Object.assign(this.request.session, { companyId: id, officeKeyHash });
+    // Rotates the CSRF secret, so that a form left open for another company cannot be submitted to this one.
+    this.clearCookie('_csrf');
   });
 
   /** Redirects with 303. The next page shows the optional `flash`: `{ key, values, tone, link, undoUrl }`. */

@@ -19,7 +19,7 @@ export default async function authenticationRoutes(app) {
           .code(401)
           .renderPage('signIn', { values: { returnTo }, errors: { officeKey: 'signIn.unknownKey' } });
       }
-      await request.startSession(company);
+      await reply.startSession(company);
       return reply.redirectTo(returnTo ?? '/office');
     },
   );

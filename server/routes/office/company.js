@@ -24,7 +24,7 @@ export default async function companyRoutes(app) {
 
   app.post('/company/key', { schema: NO_INPUT }, async (request, reply) => {
     const { company, officeKey } = await companies.replaceOfficeKey(request.company.id);
-    await request.startSession(company);
+    await reply.startSession(company);
     return reply.redirectToCredentials({ officeKey });
   });
 }

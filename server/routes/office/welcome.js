@@ -24,7 +24,7 @@ export default async function welcomeRoutes(app) {
       reply.handleForm('welcome', {}, async () => {
         const logo = getUploadedFile(request.body.logo);
         const { company, ...credentials } = await app.services.companies.create({ ...request.body, logo });
-        await request.startSession(company);
+        await reply.startSession(company);
         return reply.redirectToCredentials(credentials);
       }),
   );

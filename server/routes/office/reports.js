@@ -1,4 +1,4 @@
-import { omitBlankValues } from '../../plugins/office/urls.js';
+import { buildUrl, omitBlankValues } from '../../plugins/office/urls.js';
 import { getDateRanges } from '../../services/office/dateRanges.js';
 import { loadTechnicians, requireFound } from './requestHelpers.js';
 import { cursorProperties, ID_PARAM, LOCAL_URL, objectSchema, REPORT_FILTER } from './schemas.js';
@@ -22,6 +22,9 @@ export default async function reportRoutes(app) {
       filter.q && reportSearch.findByNumber(companyId, filter.q),
       filter.customer && customers.findByReport(companyId, filter.customer),
     ]);
+    // A later page becomes empty when its last reports stop matching, for example after invoicing them.
+    if ((after || before) && page.rows.length === 0) return reply.redirectTo(buildUrl('/office/reports', filter));
+
     const snapshotFilter = { ...filter, maxEntryId };
     const errors = filter.from > filter.to ? { to: 'validation.dateRange' } : {};
     return reply.renderPage('reports/list', {

@@ -92,6 +92,10 @@ test('the previous-page link returns to the first page', async () => {
   assert.equal(getLink(previousPage, 'prev'), undefined);
 });
 
+test('a cursor past the last report leads to the first page', async () => {
+  assert.deepEqual(await office.listNumbers({ workType: 'training', after: '2000-01-01_1' }), ['B1-1']);
+});
+
 test('a search for a number links to its exact match', async () => {
   assert.match((await largeOffice.searchReports({ q: 'a1-1' })).text, /Exact match: A1-1,/);
 });

@@ -6,7 +6,7 @@ const body = objectSchema({ reportCount: { type: 'integer' }, companyName: STRIN
 const COUNT_CHANGED_FLASH = { key: 'erase.countChanged', tone: 'warning' };
 
 export default async function erasureRoutes(app) {
-  const { customers, erasurePlans, reportDetails } = app.services;
+  const { customers, erasurePlans, reportDetails, tasks } = app.services;
 
   /** Adds a confirmation page and its POST. `loadTarget` returns at least `{ plan, name, exportFilter, backUrl }`. */
   function addErasureRoutes(scope, url, schema, loadTarget) {
@@ -40,6 +40,13 @@ export default async function erasureRoutes(app) {
     const customer = requireFound(await customers.findByReport(company.id, id));
     const plan = await erasurePlans.planCustomerErasure(company.id, customer);
     return { plan, customer, name: customer.name, exportFilter: { customer: id }, backUrl: `/office/reports/${id}` };
+  });
+
+  addErasureRoutes('customer', '/tasks/:id/erase-customer', ID_PARAM, async ({ company, params: { id } }) => {
+    const customer = await customers.findByTask(requireFound(await tasks.getTask(company.id, id)));
+    const plan = await erasurePlans.planCustomerErasure(company.id, customer);
+    const exportFilter = { customer: customer.reportIds[0] };
+    return { plan, customer, name: customer.name, exportFilter, backUrl: `/office/tasks/${id}` };
   });
 
   addErasureRoutes('company', '/company/erase', NO_INPUT, async ({ company }) => {

@@ -21,26 +21,44 @@ export function createCustomers({ database: { ReportIndexEntry, Task } }) {
     return vatNumbers.length === 1 ? vatNumbers[0] : null;
   }
 
-  return {
-    /** The customer of the report `reportId`, or null if the company has no such report. */
-    async findByReport(companyId, reportId) {
-      const entry = await ReportIndexEntry.findOne({ where: { companyId, id: reportId } });
-      if (!entry) return null;
+  async function buildCustomer(entry) {
+    const { companyId } = entry;
+    const vatNumber = await resolveVatNumber(entry);
+    const entriesWithVat = vatNumber ? await listEntries({ companyId, customerVat: vatNumber }) : [];
+    const hashes = getDistinctValues([entry, ...entriesWithVat], 'nameAddressHash');
+    const entriesWithoutVat = await listEntries({ companyId, customerVat: null, nameAddressHash: hashes });
+    const entries = [entry, ...entriesWithVat, ...entriesWithoutVat];
+    return {
+      name: entry.customerName,
+      names: getDistinctValues(entries, 'customerName'),
+      vatNumber,
+      reportIds: getDistinctValues(entries, 'id'),
+      nameAddressHashes: new Set(hashes),
+      caseIds: new Set(getDistinctValues(entries, 'caseId')),
+      taskIds: new Set(getDistinctValues(entries, 'taskId')),
+    };
+  }
 
-      const vatNumber = await resolveVatNumber(entry);
-      const entriesWithVat = vatNumber ? await listEntries({ companyId, customerVat: vatNumber }) : [];
-      const hashes = getDistinctValues([entry, ...entriesWithVat], 'nameAddressHash');
-      const entriesWithoutVat = await listEntries({ companyId, customerVat: null, nameAddressHash: hashes });
-      const entries = [entry, ...entriesWithVat, ...entriesWithoutVat];
-      return {
-        name: entry.customerName,
-        names: getDistinctValues(entries, 'customerName'),
-        vatNumber,
-        reportIds: getDistinctValues(entries, 'id'),
-        nameAddressHashes: new Set(hashes),
-        caseIds: new Set(getDistinctValues(entries, 'caseId')),
-        taskIds: new Set(getDistinctValues(entries, 'taskId')),
-      };
+  /** The customer of the report `reportId`, or null if the company has no such report. */
+  async function findByReport(companyId, reportId) {
+    const entry = await ReportIndexEntry.findOne({ where: { companyId, id: reportId } });
+    return entry && buildCustomer(entry);
+  }
+
+  return {
+    findByReport,
+
+    /** The customer of a task. If they have reports, the result is that of `findByReport`. */
+    async findByTask({ companyId, id, customerName, address, vatNumber, caseId }) {
+      const customer = await buildCustomer({
+        companyId,
+        customerName,
+        customerVat: vatNumber,
+        nameAddressHash: hashNameAndAddress(customerName, address),
+        caseId,
+        taskId: id,
+      });
+      return customer.reportIds.length > 0 ? findByReport(companyId, customer.reportIds[0]) : customer;
     },
 
     /** The ids of the customer's tasks in every status. A task with a different VAT number never matches. */

@@ -107,6 +107,26 @@ test('erasing a customer keeps other customers with the same name', async () => 
   assert.equal((await office.fetchPhoneTasks()).length, 1);
 });
 
+test('a customer who has only tasks is erased from one of them', async () => {
+  const office = await createTestOffice(server);
+  const { id } = await office.createTask({ customerName: CUSTOMER.name, address: CUSTOMER.address });
+  await office.createTask({ customerName: CUSTOMER.name, address: CUSTOMER.address, phone: CUSTOMER.phone });
+  await office.createTask();
+
+  await confirmErasure(office, `/office/tasks/${id}/erase-customer`);
+
+  assert.deepEqual(await findStoredCustomerValues(office), []);
+  assert.equal((await office.fetchPhoneTasks()).length, 1);
+});
+
+test('erasing a task’s customer removes their reports too', async () => {
+  const office = await createTestOffice(server);
+  await office.uploadReport({ customer: CUSTOMER });
+  const { id } = await office.createTask({ vatNumber: CUSTOMER.vatNumber });
+  await confirmErasure(office, `/office/tasks/${id}/erase-customer`);
+  assert.deepEqual(await findStoredCustomerValues(office), []);
+});
+
 test('nothing is erased if a report arrived after the confirmation was rendered', async () => {
   const office = await createTestOffice(server);
   const { id } = await office.uploadReport();

@@ -42,7 +42,10 @@ const FACTORIES = {
 
 /** Opens the phone's data and builds every service on the device and backend that the entry point hands in. */
 export async function createServices({ device, backend }) {
-  const core = { device, backend, settings: await openSettings(device), database: await openDatabase(device.sqlite) };
+  const core = { device, backend };
+  // Settings load first, so that their failure leaves no open connection behind.
+  core.settings = await openSettings(core);
+  core.database = await openDatabase(device.sqlite);
   for (const [name, create] of Object.entries(FACTORIES)) core[name] = create(core);
   await finishWipe(core);
   // Tidying must not keep anyone from their reports, on a full disk least of all. The next start tries again.

@@ -1,6 +1,7 @@
 import { toTimestamp } from '@fieldslip/rules';
 import AppError from '../../helpers/AppError.js';
 import { eraseReports } from '../reports/eraseReports.js';
+import { journalFiles } from '../storage/fileJournal.js';
 import { companyFormSchema } from './companyFormSchema.js';
 import { companyOf, matchCompany, readCompany, requireActiveCompany } from './companyRows.js';
 import { nextFreeNumber, stampIssuedNumbers } from './numbering.js';
@@ -42,6 +43,7 @@ export function createCompanies({ database, device, trash }) {
 
   async function replaceLogo(tx, company, logoPath) {
     await tx.update('companies', company.id, { logoPath, pendingLogoUrl: null });
+    await journalFiles(tx, device, [logoPath]);
     if (company.logoPath) await trash.add(tx, [company.logoPath]);
   }
 
@@ -57,7 +59,8 @@ export function createCompanies({ database, device, trash }) {
       const company = { ...details, id: device.newId(), createdAt: toTimestamp(device.now()) };
       await database.transaction(async (tx) => {
         await refuseUsedNumber(tx, company);
-        await tx.insert('companies', { ...company, logoPath: await adoptLogo(logoUri) });
+        await tx.insert('companies', company);
+        await replaceLogo(tx, company, await adoptLogo(logoUri));
       });
       return company.id;
     },

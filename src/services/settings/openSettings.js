@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createListeners } from '../../helpers/listeners.js';
+import { deleteJournalEntries, journalFiles } from '../storage/fileJournal.js';
 
 const STORAGE_KEY = 'settings';
 export const SETTINGS_FOLDER = 'settings';
@@ -16,7 +17,8 @@ export const DEFAULT_SETTINGS = Object.freeze({
 });
 
 /** The user's settings, read once. A change shows only after it is stored. */
-export async function openSettings({ keyValue, files, newId }) {
+export async function openSettings(core) {
+  const { keyValue, files, newId } = core.device;
   const queue = new Mutex();
   const listeners = createListeners();
   let current = { ...DEFAULT_SETTINGS, ...JSON.parse(await keyValue.getItem(STORAGE_KEY)) };
@@ -33,6 +35,11 @@ export async function openSettings({ keyValue, files, newId }) {
       show(settings);
     });
 
+  async function removeSignatureFile(path) {
+    await deleteJournalEntries(core.database, [path]);
+    await files.remove(path);
+  }
+
   return {
     get: () => current,
     subscribe: listeners.subscribe,
@@ -44,9 +51,10 @@ export async function openSettings({ keyValue, files, newId }) {
       const previousPath = current.signaturePath;
       const signaturePath = png && `${SETTINGS_FOLDER}/signature-${newId()}.png`;
       if (png) await files.write(signaturePath, png);
+      await journalFiles(core.database, core.device, [signaturePath]);
       await update({ signaturePath });
       // The setting is already stored. If this removal fails, the start-up cleanup deletes the file.
-      if (previousPath) await files.remove(previousPath).catch(() => {});
+      if (previousPath) await removeSignatureFile(previousPath).catch(() => {});
     },
   };
 }

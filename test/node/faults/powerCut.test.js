@@ -38,6 +38,24 @@ test('an image that a power cut left with the right size but zeroed is rewritten
   assert.deepEqual(storedFiles(await phone.restart()).get(path), SIGNATURE_PNG);
 });
 
+test("a new company's logo survives a power cut", async () => {
+  const phone = await startPhone();
+  const companyId = await phone.addCompany({ logoUri: phone.device.files.addTemporary(LOGO_PNG) });
+  const { logoPath } = await phone.companies.get(companyId);
+  await phone.device.files.remove(logoPath);
+
+  assert.deepEqual(storedFiles(await phone.restart()).get(logoPath), LOGO_PNG);
+});
+
+test('a new default signature survives a power cut', async () => {
+  const phone = await startPhone();
+  await phone.settings.setSignature(SIGNATURE_PNG);
+  const { signaturePath } = phone.settings.get();
+  await phone.device.files.remove(signaturePath);
+
+  assert.deepEqual(storedFiles(await phone.restart()).get(signaturePath), SIGNATURE_PNG);
+});
+
 test('a second power cut right after the repair loses no image', async () => {
   const { phone } = await createReport();
   const expected = storedFiles(phone);

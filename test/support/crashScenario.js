@@ -10,7 +10,7 @@ import { createStorage, expireUploadMarkers, readStoredReport, terminateConnecti
 import { spawnServer } from './serverProcess.js';
 
 const RETRY_DELAY_MS = 100;
-const MAX_ATTEMPT_COUNT = 1000;
+const MAX_ATTEMPT_COUNT = 100;
 const PDF_PADDING = createPdf(100 * 1024);
 
 function createFiles(document) {
@@ -27,7 +27,7 @@ async function uploadUntilAcknowledged({ instances, setupCode, counts }, documen
     if (response.status === 200 || response.status === 201) return;
     assert.ok(response.error || response.status === 503, `Unexpected response: ${JSON.stringify(response)}`);
     counts.retries += 1;
-    await setTimeout(RETRY_DELAY_MS);
+    await setTimeout(RETRY_DELAY_MS * (attempt + 1));
   }
   assert.fail(`Report ${document.id} was not acknowledged in ${MAX_ATTEMPT_COUNT} attempts`);
 }
@@ -80,9 +80,9 @@ async function assertStoredExactlyOnce(storage, companyId, documents) {
 }
 
 async function uploadUnderFaults(scenario, documents, uploadsPerSecond) {
-  let isUploading = true;
+  const endTime = Date.now() + (1000 * documents.length) / uploadsPerSecond;
   async function repeatFault(injectFault) {
-    while (isUploading) {
+    while (Date.now() < endTime) {
       await setTimeout(faker.number.int({ min: 200, max: 1000 }));
       await injectFault();
     }
@@ -98,7 +98,6 @@ async function uploadUnderFaults(scenario, documents, uploadsPerSecond) {
       await uploadUntilAcknowledged(scenario, document);
     }),
   );
-  isUploading = false;
 
   const failure = [...(await faults), ...uploads].find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;

@@ -2,50 +2,60 @@ import { readSync } from 'node:fs';
 import { createRichText } from './richText.js';
 import { TableError } from './TableError.js';
 
-const BLOCK = 32;
-const CACHED_BLOCKS = 64;
+const STRINGS_PER_BLOCK = 32;
+const STRINGS_PER_WRITE = 2048;
+const CACHED_BLOCK_COUNT = 16;
+// Blocks are not JSON, because JSON.parse interns short strings such as VAT numbers, which grows the heap.
+const SEPARATOR = '\0';
 
-/**
- * A workbook keeps its texts in one list, which for a million rows outgrows the rest of the program. So the list
- * goes to the `scratch` file in blocks. Answers a function from a text's index to the text.
- */
-export async function readSharedStrings(parts, path, scratch) {
+/** Copies the strings to `scratchFile` in blocks. Returns each block's start offset, followed by the end offset. */
+async function writeStringBlocks(parts, path, scratchFile) {
   const richText = createRichText();
-  const waiting = [];
+  const pendingStrings = [];
   const offsets = [0];
 
-  async function writeBlocks(smallest) {
+  async function flushBlocks(minStringCount) {
     const blocks = [];
-    while (waiting.length >= smallest) {
-      const block = JSON.stringify(waiting.splice(0, BLOCK));
-      offsets.push(offsets.at(-1) + Buffer.byteLength(block));
+    while (pendingStrings.length >= minStringCount) {
+      const block = Buffer.from(pendingStrings.splice(0, STRINGS_PER_BLOCK).join(SEPARATOR));
+      offsets.push(offsets.at(-1) + block.length);
       blocks.push(block);
     }
-    await scratch.appendFile(blocks.join(''));
+    await scratchFile.appendFile(Buffer.concat(blocks));
   }
 
-  if (path) {
-    await parts.read(path, {
-      onClose: (name, text) => (name === 'si' ? waiting.push(richText.take()) : richText.onClose(name, text)),
-      afterChunk: () => waiting.length >= CACHED_BLOCKS * BLOCK && writeBlocks(BLOCK),
-    });
-    await writeBlocks(1);
-  }
+  await parts.read(path, {
+    onClose(name, text) {
+      if (name === 'si') pendingStrings.push(richText.take().replaceAll(SEPARATOR, ''));
+      else richText.onClose(name, text);
+    },
+    afterChunk: () => pendingStrings.length >= STRINGS_PER_WRITE && flushBlocks(STRINGS_PER_BLOCK),
+  });
+  await flushBlocks(1);
+  return offsets;
+}
 
+/**
+ * Returns a function from a shared string's index to its text. The table stays in `scratchFile`, because with a
+ * million rows it is larger than the rest of the process.
+ */
+export async function readSharedStrings(parts, path, scratchFile) {
+  const offsets = path ? await writeStringBlocks(parts, path, scratchFile) : [];
   const cache = [];
-  function blockAt(number) {
-    const slot = number % CACHED_BLOCKS;
-    if (cache[slot]?.number !== number) {
-      const bytes = Buffer.allocUnsafe(offsets[number + 1] - offsets[number]);
-      readSync(scratch.fd, bytes, 0, bytes.length, offsets[number]);
-      cache[slot] = { number, texts: JSON.parse(bytes) };
+
+  function readBlock(blockIndex) {
+    const slot = blockIndex % CACHED_BLOCK_COUNT;
+    if (cache[slot]?.blockIndex !== blockIndex) {
+      const bytes = Buffer.allocUnsafe(offsets[blockIndex + 1] - offsets[blockIndex]);
+      readSync(scratchFile.fd, bytes, 0, bytes.length, offsets[blockIndex]);
+      cache[slot] = { blockIndex, strings: bytes.toString().split(SEPARATOR) };
     }
-    return cache[slot].texts;
+    return cache[slot].strings;
   }
 
-  return (index) => {
-    const number = Math.floor(index / BLOCK);
-    const text = offsets[number + 1] ? blockAt(number)[index % BLOCK] : undefined;
+  return (stringIndex) => {
+    const blockIndex = Math.floor(stringIndex / STRINGS_PER_BLOCK);
+    const text = offsets[blockIndex + 1] ? readBlock(blockIndex)[stringIndex % STRINGS_PER_BLOCK] : undefined;
     if (text === undefined) throw new TableError('unreadable');
     return text;
   };

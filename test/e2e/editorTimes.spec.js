@@ -60,6 +60,16 @@ test('times: a departure after midnight takes its own date', async ({ openPhone 
   await expect(editor.total).toHaveText('Total hours3:15');
 });
 
+test('times: the clock picker opens on the current time and fills an empty field', async ({ openPhone }) => {
+  const { phone, editor } = await openDraftAt(openPhone, '2027-01-14T08:00:00+02:00');
+  await phone.clock.setFixedTime('2027-01-14T09:05:00+02:00');
+
+  await editor.button('times.departure.pick').click();
+  await phone.getByRole('button', { name: 'Done', exact: true }).click();
+
+  await expect(editor.field('departure')).toHaveValue('09:05');
+});
+
 test('times: Now sets the current date and time', async ({ openPhone }) => {
   const { phone, editor } = await openDraftAt(openPhone, '2027-01-14T22:00:00+02:00');
   await phone.clock.setFixedTime('2027-01-15T00:40:00+02:00');

@@ -1,19 +1,13 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
-import { radius, spacing } from '../../core/theme.js';
+import { radius, sizes, spacing } from '../../core/theme.js';
 import ErrorText from '../atoms/ErrorText.jsx';
-import Icon from '../atoms/Icon.jsx';
 import IconButton from '../atoms/IconButton.jsx';
 import QuietText from '../atoms/QuietText.jsx';
 
 /** A photo in a grid, with its caption. Without `onRemove` it can only be opened. */
 export default function PhotoTile({ uri, label, caption, error, removeLabel, onOpen, onRemove }) {
   const { colors } = useTheme();
-  const cross = () => (
-    <View style={[styles.cross, { backgroundColor: colors.backdrop }]}>
-      <Icon name="close" size={18} color={colors.onStage} />
-    </View>
-  );
   return (
     <View style={styles.tile}>
       <TouchableRipple
@@ -29,7 +23,8 @@ export default function PhotoTile({ uri, label, caption, error, removeLabel, onO
       <ErrorText>{error}</ErrorText>
       {onRemove && (
         <View style={styles.corner}>
-          <IconButton icon={cross} label={removeLabel} onPress={() => onRemove()} />
+          <View style={[styles.iconBackground, { backgroundColor: colors.backdrop }]} />
+          <IconButton icon="close" size={18} color={colors.onStage} label={removeLabel} onPress={() => onRemove()} />
         </View>
       )}
     </View>
@@ -41,5 +36,5 @@ const styles = StyleSheet.create({
   frame: { borderRadius: radius.control },
   picture: { width: '100%', aspectRatio: 4 / 3 },
   corner: { position: 'absolute', top: 0, right: 0 },
-  cross: { padding: 6, borderRadius: 15 },
+  iconBackground: { position: 'absolute', inset: spacing.sm, borderRadius: sizes.target / 2 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/atoms/Button.jsx';
 import Notice from '../../../components/molecules/Notice.jsx';
 import describeError from '../../../helpers/describeError.js';
@@ -25,7 +25,7 @@ export default function AddPhotos({ isFull }) {
           {describeError(error, t)}
         </Notice>
       )}
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
           <Button
             key={source}
@@ -34,7 +34,7 @@ export default function AddPhotos({ isFull }) {
             disabled={isFull}
             loading={source === busySource}
             onPress={() => pick(source)}
-            style={layout.fill}
+            style={styles.button}
           >
             {t(`editor.photos.${source}`)}
           </Button>
@@ -43,3 +43,7 @@ export default function AddPhotos({ isFull }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '48%' },
+});

@@ -28,5 +28,5 @@ export default function RowSummary({ list, index, getSummary, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.target, justifyContent: 'center', marginVertical: -spacing.sm },
+  button: { minHeight: sizes.target, justifyContent: 'center', marginVertical: -spacing.xs },
 });

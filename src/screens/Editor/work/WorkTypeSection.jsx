@@ -42,5 +42,5 @@ export default function WorkTypeSection() {
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: '48.4%', paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  chip: { flexGrow: 1, minWidth: '48%', paddingLeft: spacing.sm, paddingRight: spacing.xs },
 });

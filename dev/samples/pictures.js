@@ -6,7 +6,8 @@ const PIPES = ['#a9713f', '#c2c7cc', '#4f5b66'];
 const GRAIN_SIZES = [1, 2, 4, 8, 16, 32, 64];
 const GRAIN_STRENGTH = 17;
 
-function randomFrom(seed) {
+/** Returns a seeded generator of numbers from `low` up to `high`. */
+export function createRandom(seed) {
   let state = Math.imul(seed + 1, 2654435761);
   return (low = 0, high = 1) => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
@@ -46,7 +47,7 @@ function machineRoom(random) {
 
 /** A JPEG that stands in for a site photo. The same seed gives the same picture. */
 export async function samplePhoto({ width = 1600, height = 1200, seed = 1, quality = 80 } = {}) {
-  const random = randomFrom(seed);
+  const random = createRandom(seed);
   const pixels = await drawing(width, height, machineRoom(random), '0 0 1000 1000').removeAlpha().raw().toBuffer();
   const shade = new Float32Array(width * height);
   for (const size of GRAIN_SIZES) {
@@ -79,7 +80,7 @@ export function sampleLogo({ width = 600, height = 300, colour = '#0b7a8f' } = {
 
 /** A PNG scrawl on a transparent ground. */
 export function sampleSignature({ seed = 1 } = {}) {
-  const random = randomFrom(seed);
+  const random = createRandom(seed);
   const loop = (index) => {
     const x = 70 + index * 52;
     return ` C${x + random(30, 70)} ${random(-20, 90)} ${x - random(30, 70)} ${random(-20, 110)} ${x} ${random(110, 150)}`;

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/molecules/Notice.jsx';
 
-/** What has happened around a report since it was signed, which its PDF cannot say. */
+/** Shows state that the frozen PDF cannot: a later correction, or a duplicate number. */
 export default function ReportNotices({ report: { number, isReplaced, replacedBy, hasClash } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLatest = replacedBy && {
     label: t('report.open', { number: replacedBy.number }),
-    onPress: () => navigation.push('Report', { reportId: replacedBy.id }),
+    onPress: () => navigation.navigate('Report', { reportId: replacedBy.id }, { pop: true }),
   };
 
   return (

@@ -21,8 +21,9 @@ export default function ReportScreen({ navigation, route }) {
   const { reportId } = route.params;
   const { t } = useTranslation();
   const isLandscape = useIsLandscapePhone();
-  const query = useServiceQuery(['report', reportId], ({ reports }) => reports.get(reportId));
+  // Database reads run in call order, and printing takes longest, so the PDF is requested first.
   const { preview, share } = useReportPdf(reportId);
+  const query = useServiceQuery(['report', reportId], ({ reports }) => reports.get(reportId));
   const report = query.data;
 
   if (!report) {

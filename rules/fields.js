@@ -18,6 +18,13 @@ const text = () =>
 
 export const shortText = () => text().max(LIMITS.shortText, 'shortTextTooLong');
 
+/** Casts an absent or blank value to null. */
+export const nullableShortText = () =>
+  shortText()
+    .transform((value) => value || null)
+    .nullable()
+    .default(null);
+
 export const longText = () => text().max(LIMITS.longText, 'longTextTooLong');
 
 /** Looser than Yup's own check, which refuses Greek domain names. */

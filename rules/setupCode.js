@@ -1,16 +1,11 @@
 import { object } from 'yup';
-import { shortText } from './fields.js';
+import { nullableShortText, shortText } from './fields.js';
 import { LIMITS } from './limits.js';
 import { utf8Length } from './text.js';
 
 export const SETUP_CODE_VERSION = 1;
 
 const optionalText = () => shortText().ensure();
-const textOrNull = () =>
-  shortText()
-    .transform((value) => value || null)
-    .nullable()
-    .default(null);
 
 const setupCodeSchema = object({
   companyId: shortText().required(),
@@ -19,10 +14,10 @@ const setupCodeSchema = object({
   address: optionalText(),
   phone: optionalText(),
   email: optionalText(),
-  logoUrl: textOrNull(),
+  logoUrl: nullableShortText(),
   prefix: optionalText().max(LIMITS.prefix),
   // It travels in a header, which takes nothing but visible ASCII.
-  portalToken: textOrNull().matches(/^[!-~]+$/),
+  portalToken: nullableShortText().matches(/^[!-~]+$/),
 });
 
 export const fitsSetupCode = (code) => utf8Length(JSON.stringify(code)) < LIMITS.setupCodeBytes;

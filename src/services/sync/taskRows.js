@@ -8,8 +8,8 @@ const idsOf = (rows) => new Set(rows.map(({ id }) => id));
 export const reportedTaskIds = async (tx, companyId) => idsOf(await tx.all(`${DONE} EXCEPT ${OWED}`, [companyId]));
 
 /**
- * Replaces a company's tasks with the office's list. The list can reopen only those in `reportedIds`, read before it
- * was asked for: of any other finished task, it may be older than the news.
+ * Replaces a company's tasks with `tasks` from the server. Only tasks in `reportedIds`, which is read before the request,
+ * can be reopened: for any other done task, the response may predate the completion.
  */
 export async function storeTasks(tx, companyId, tasks, reportedIds) {
   const finishedIds = idsOf(await tx.all(`${DONE} UNION ${OWED}`, [companyId]));
@@ -24,10 +24,11 @@ export async function storeTasks(tx, companyId, tasks, reportedIds) {
     `DELETE FROM assigned_tasks WHERE companyId = ? AND id NOT IN (SELECT value ->> 'id' FROM json_each(?))`,
     params,
   );
-  // Without its WHERE, SQLite would read ON CONFLICT as part of a join.
+  // A done task is only updated, never inserted: it may have been deleted with an erased customer.
   await tx.run(
     `INSERT INTO assigned_tasks (companyId, id, ${FIELDS})
-     SELECT ?, value ->> 'id', ${FIELDS.map((field) => `value ->> '${field}'`)} FROM json_each(?) WHERE true
+     SELECT ?1, value ->> 'id', ${FIELDS.map((field) => `value ->> '${field}'`)} FROM json_each(?2)
+     WHERE value ->> 'status' = 'open' OR value ->> 'id' IN (SELECT id FROM assigned_tasks WHERE companyId = ?1)
      ON CONFLICT DO UPDATE SET ${FIELDS.map((field) => `${field} = excluded.${field}`)}`,
     params,
   );

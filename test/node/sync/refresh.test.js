@@ -22,6 +22,22 @@ test("a task's text is stored verbatim", async (t) => {
   assert.deepEqual({ customerName, notes }, expected);
 });
 
+test('a done task that the phone does not have is not stored', async (t) => {
+  const { phone, companyId, addTask } = await startLinkedPhone(t);
+  addTask({ status: 'done' });
+  await phone.pullToRefresh();
+  assert.deepEqual(await phone.getTaskStatuses(companyId), []);
+});
+
+test('a stored task that a colleague completes becomes done', async (t) => {
+  const { phone, companyId, addTask } = await startLinkedPhone(t);
+  const task = addTask();
+  await phone.pullToRefresh();
+  task.status = 'done';
+  await phone.pullToRefresh();
+  assert.deepEqual(await phone.getTaskStatuses(companyId), ['done']);
+});
+
 test('tasks are fetched with uploads off', async (t) => {
   const { phone, companyId, addTask } = await startLinkedPhone(t);
   await phone.sync.setUploads(companyId, false);

@@ -15,17 +15,33 @@ export function createQueue({ backend, device }, { run, signal, onProgress }, { 
   const retries = createRetryTimes(device, `queue.${name}`);
   const loading = retries.load();
   const sending = new Set();
+  const retryTimers = new Map();
   let batch = [];
-  let timer;
 
-  async function send(id) {
+  // A timer measures the backoff, so that changing the phone's clock does not affect it.
+  function scheduleRetry(id, backoffMs) {
+    const timer = setTimeout(() => {
+      retries.makeDue(id);
+      run(advance);
+    }, backoffMs);
+    retryTimers.set(id, timer);
+  }
+
+  function cancelRetry(id) {
+    clearTimeout(retryTimers.get(id));
+    retryTimers.delete(id);
+  }
+
+  async function sendItem(id) {
+    cancelRetry(id);
     sending.add(id);
     onProgress();
     try {
       await attempt(id, signal);
       retries.forget(id);
     } catch (error) {
-      retries.postpone(id, error);
+      const backoffMs = retries.postpone(id, error);
+      if (!signal.aborted) scheduleRetry(id, backoffMs);
     }
     sending.delete(id);
     onProgress();
@@ -36,13 +52,9 @@ export function createQueue({ backend, device }, { run, signal, onProgress }, { 
     await loading;
     const ids = await owed();
     await retries.rebuild(ids);
-    const resting = ids.filter((id) => !sending.has(id)).map((id) => ({ id, wait: retries.waitOf(id) }));
-    const nearest = resting.reduce((least, { wait }) => (wait > 0 ? Math.min(least, wait) : least), Infinity);
-    clearTimeout(timer);
-    if (nearest < Infinity && !signal.aborted) timer = setTimeout(() => run(advance), nearest);
-    return resting
-      .flatMap(({ id, wait }) => (wait === 0 ? id : []))
-      .sort((one, other) => retries.entryOf(one).attempts - retries.entryOf(other).attempts)
+    return ids
+      .filter((id) => !sending.has(id) && retries.isDue(id))
+      .sort((left, right) => retries.entryOf(left).attempts - retries.entryOf(right).attempts)
       .slice(0, BATCH_SIZE);
   }
 
@@ -50,12 +62,12 @@ export function createQueue({ backend, device }, { run, signal, onProgress }, { 
     if (batch.length === 0) batch = await readBatch();
     const canSend = batch.length > 0 && backend.hasAddress && (await device.network.isConnected());
     if (!canSend || signal.aborted) batch = [];
-    for (const id of batch.splice(0, AT_ONCE - sending.size)) run(() => send(id));
+    for (const id of batch.splice(0, AT_ONCE - sending.size)) run(() => sendItem(id));
   });
 
   return {
     advance: () => run(advance),
-    stop: () => clearTimeout(timer),
+    stop: () => [...retryTimers.keys()].forEach(cancelRetry),
 
     /** Tries everything now, whatever its retry time. */
     hurry() {

@@ -1,4 +1,4 @@
-const WAITS_MS = [1, 5, 30].map((minutes) => minutes * 60000);
+const BACKOFFS_MS = [1, 5, 30].map((minutes) => minutes * 60000);
 // Android allows about 2 MB in one entry. An id that is left out only starts its waits over.
 const MOST_STORED = 1000;
 const UNTRIED = Object.freeze({ attempts: 0, retryAt: 0 });
@@ -9,6 +9,7 @@ export function createRetryTimes(device, storageKey) {
   let stored = '[]';
 
   const entryOf = (id) => entries.get(id) ?? UNTRIED;
+  const makeDue = (id) => entries.set(id, { ...entryOf(id), retryAt: 0 });
 
   return {
     entryOf,
@@ -33,18 +34,16 @@ export function createRetryTimes(device, storageKey) {
       await device.keyValue.setItem(storageKey, stored).catch(() => {});
     },
 
+    /** Records a failed attempt and returns the backoff in milliseconds. The caller calls `makeDue` after that time. */
     postpone(id, error) {
       const { attempts } = entryOf(id);
-      const retryAt = device.now().getTime() + (WAITS_MS[attempts] ?? WAITS_MS.at(-1));
-      entries.set(id, { attempts: attempts + 1, retryAt, error });
+      const backoffMs = BACKOFFS_MS[attempts] ?? BACKOFFS_MS.at(-1);
+      entries.set(id, { attempts: attempts + 1, retryAt: device.now().getTime() + backoffMs, error });
+      return backoffMs;
     },
 
-    makeAllDue: () => entries.forEach((entry, id) => entries.set(id, { ...entry, retryAt: 0 })),
-
-    /** Milliseconds until the next try. More than the longest wait means that the clock was set back. */
-    waitOf(id) {
-      const wait = entryOf(id).retryAt - device.now().getTime();
-      return wait > 0 && wait <= WAITS_MS.at(-1) ? wait : 0;
-    },
+    makeDue,
+    makeAllDue: () => [...entries.keys()].forEach(makeDue),
+    isDue: (id) => entryOf(id).retryAt === 0,
   };
 }

@@ -68,16 +68,18 @@ test('an unrelated database write does not shorten the backoff', async (t) => {
   assert.equal(getRequests('/reports').length, 1);
 });
 
-test('setting the clock back does not delay a retry', async (t) => {
-  t.mock.timers.enable({ apis: ['setTimeout'] });
-  const { phone, connection, companyId } = await startLinkedPhone(t);
-  connection.mode = 500;
-  const report = await phone.finalizeReport(companyId);
-  connection.mode = 'succeed';
-  phone.device.clock = new Date('2020-01-01');
-  await phone.waitForIdle(t.mock.timers.tick(MINUTE_MS));
-  assert.equal(await phone.getUploadState(report), 'done');
-});
+for (const minutes of [3, 600000]) {
+  test(`setting the clock back by ${minutes} minutes does not delay a retry`, async (t) => {
+    t.mock.timers.enable({ apis: ['setTimeout'] });
+    const { phone, connection, companyId } = await startLinkedPhone(t);
+    connection.mode = 500;
+    const report = await phone.finalizeReport(companyId);
+    connection.mode = 'succeed';
+    phone.device.clock = new Date(Date.now() - minutes * MINUTE_MS);
+    await phone.waitForIdle(t.mock.timers.tick(MINUTE_MS));
+    assert.equal(await phone.getUploadState(report), 'done');
+  });
+}
 
 const TRIGGERS = {
   'app start': (phone) => phone.restart(),

@@ -72,6 +72,7 @@ function createReminders() {
       else reminders.shownAtOnce.push(reminder);
     },
     scheduledIds: async () => [...scheduled.keys()],
+    presentedIds: async () => reminders.shownAtOnce.map(({ id }) => id),
     cancel: async (id) => void scheduled.delete(id),
     cancelAll: async () => scheduled.clear(),
   };

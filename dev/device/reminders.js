@@ -55,6 +55,7 @@ export const reminders = {
   },
 
   scheduledIds: () => keys(pending),
+  presentedIds: async () => [...shown.keys()],
 
   async cancel(id) {
     clearTimeout(timers.get(id));

@@ -49,6 +49,12 @@ export default {
     return requests.map((request) => request.identifier);
   },
 
+  async presentedIds() {
+    const requests = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request);
+    // Android also lists notifications that the app did not schedule, such as a group summary.
+    return requests.filter(({ content }) => content.data?.taskId).map(({ identifier }) => identifier);
+  },
+
   async cancel(id) {
     await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.dismissNotificationAsync(id);

@@ -8,6 +8,7 @@ const MOST_SCHEDULED = 60;
 
 const UPCOMING = `SELECT companyId || '/' || id AS reminderId, companyId, id, customerName, address, dueAt, reminderAt, reminderDueAt
   FROM assigned_tasks WHERE status = 'open' AND dueAt > ? ORDER BY dueAt, id LIMIT ${MOST_SCHEDULED}`;
+const OPEN_TASKS = `SELECT companyId || '/' || id AS reminderId FROM assigned_tasks WHERE status = 'open'`;
 
 function reminderOf({ reminderId, companyId, id, customerName, address, dueAt }) {
   const due = i18n.t('sync.reminders.due', { time: localDayAndClock(dueAt) });
@@ -50,16 +51,23 @@ export function createReminders({ database, device, settings }) {
     for (const task of tasks) await remind(task, leadMinutes);
   }
 
+  // A presented notification shows the customer's name and address, so it must not outlast its open task.
+  async function dismissClosedTasks(openIds) {
+    for (const id of await reminders.presentedIds()) if (!openIds.includes(id)) await withdraw(id);
+  }
+
   const update = coalesce(async () => {
     const tasks = await database.all(UPCOMING, [device.now().toISOString()]);
+    const openIds = (await database.all(OPEN_TASKS)).map(({ reminderId }) => reminderId);
     const { leadMinutes } = settings.get();
-    // This runs after every autosave too, which should cost no call to the system.
-    const facts = tasks.map(({ reminderAt, reminderDueAt, ...task }) => task);
-    const plan = JSON.stringify([facts, leadMinutes, i18n.language, renewals]);
+    // This runs after every database write, so the native calls are skipped while their inputs are unchanged.
+    const taskContents = tasks.map(({ reminderAt, reminderDueAt, ...task }) => task);
+    const plan = JSON.stringify([taskContents, openIds, leadMinutes, i18n.language, renewals]);
     if (plan === lastPlan) return;
     lastPlan = plan;
     try {
       await apply(tasks.length > 0 && (await reminders.permission()) === 'granted' ? tasks : [], leadMinutes);
+      await dismissClosedTasks(openIds);
       hasFailed = false;
     } catch {
       hasFailed = true;

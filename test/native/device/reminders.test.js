@@ -55,6 +55,15 @@ test.each([
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({ channelId: 'tasks' });
 });
 
+test('presentedIds lists only the notifications of tasks', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce([
+    { request: { identifier: 'c1/t1', content: { data: { companyId: 'c1', taskId: 't1' } } } },
+    { request: { identifier: 'group-summary', content: { data: null } } },
+  ]);
+
+  expect(await reminders.presentedIds()).toEqual(['c1/t1']);
+});
+
 test('cancel removes both the scheduled and the delivered notification', async () => {
   await reminders.cancel('c1/t1');
 

@@ -13,6 +13,7 @@ export const dismissNotificationAsync = jest.fn();
 export const getAllScheduledNotificationsAsync = jest.fn(async () => []);
 export const getLastNotificationResponse = jest.fn(() => null);
 export const getPermissionsAsync = jest.fn(async () => UNDETERMINED);
+export const getPresentedNotificationsAsync = jest.fn(async () => []);
 export const requestPermissionsAsync = jest.fn();
 export const scheduleNotificationAsync = jest.fn();
 export const setNotificationChannelAsync = jest.fn();

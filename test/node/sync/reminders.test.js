@@ -39,6 +39,15 @@ test('moving a task moves its reminder', async (t) => {
   assert.deepEqual(getScheduledMinutes(phone), [240]);
 });
 
+/** A phone with a presented notification for a task that has since become overdue. `cancel` is a spy. */
+async function presentOverdueReminder(t) {
+  const fixture = await startPhoneWithTasks(t, [30]);
+  const cancel = t.mock.method(fixture.phone.device.reminders, 'cancel');
+  fixture.phone.device.clock = addMinutes(NOON, 60);
+  await fixture.phone.pullToRefresh();
+  return { ...fixture, cancel };
+}
+
 const CLOSING_EVENTS = {
   cancelled: ({ office, task }) => office.cancelTask(task),
   reassigned: ({ office, task }) => Object.assign(task, { technicianId: office.addTechnician('Άλλος').id }),
@@ -54,7 +63,25 @@ for (const [eventName, closeTask] of Object.entries(CLOSING_EVENTS)) {
     await fixture.phone.pullToRefresh();
     assert.deepEqual(getScheduledMinutes(fixture.phone), []);
   });
+
+  test(`an overdue task that is ${eventName} has its presented notification dismissed`, async (t) => {
+    const fixture = await presentOverdueReminder(t);
+    await closeTask(fixture);
+    await fixture.phone.pullToRefresh();
+    assert.deepEqual(fixture.cancel.mock.calls[0].arguments, [`${fixture.companyId}/${fixture.task.id}`]);
+  });
 }
+
+test('an overdue task that is still open keeps its presented notification', async (t) => {
+  const { cancel } = await presentOverdueReminder(t);
+  assert.equal(cancel.mock.callCount(), 0);
+});
+
+test('finalizing an overdue task dismisses its notification without a refresh', async (t) => {
+  const { phone, companyId, task, cancel } = await presentOverdueReminder(t);
+  await phone.finalizeTask(companyId, task.id);
+  assert.equal(cancel.mock.callCount(), 1);
+});
 
 test('a new lead time reschedules every reminder', async (t) => {
   const { phone } = await startPhoneWithTasks(t, [90, 300]);

@@ -33,3 +33,12 @@ test('colleagues: a name that was typed but not submitted is added on leaving', 
 
   await expect.poll(editor.storedForm).toMatchObject({ colleagues: [{ fullName: 'New Helper' }] });
 });
+
+test('colleagues: a company from a code without a token allows manual entry', async ({ phone, editor }) => {
+  await editor.closeDraft();
+  await phone.sql(`UPDATE companies SET remoteCompanyId = 'remote-id', hasPortal = 0`);
+
+  await editor.reopenDraft();
+
+  await expect(getNameField(phone)).toBeEditable();
+});

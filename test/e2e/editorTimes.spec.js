@@ -79,3 +79,12 @@ test('times: Now sets the current date and time', async ({ openPhone }) => {
   await expect(editor.field('departure')).toHaveValue('00:40');
   await expect(phone.getByRole('button', { name: 'Departure date' })).toContainText('15/01/2027');
 });
+
+test('times: arrival Now on a later day moves an empty departure to that day', async ({ openPhone }) => {
+  const { phone, editor } = await openDraftAt(openPhone, '2027-01-14T22:00:00+02:00');
+  await phone.clock.setFixedTime('2027-01-15T08:00:00+02:00');
+
+  await editor.button('times.arrival.now').click();
+
+  await expect(phone.getByRole('button', { name: 'Departure date' })).toContainText('15/01/2027');
+});

@@ -6,21 +6,18 @@ import useFormStep from './useFormStep.js';
 export default function useCorrection() {
   const form = useForm();
   const [isAsking, setIsAsking] = useState(false);
-  // Copying the corrected report into the draft counts as its first edit.
-  const [editsAtStart, setEditsAtStart] = useState(() => (form.getState().draft.isCorrection ? 1 : 0));
 
-  async function startOver({ drafts }) {
+  async function resetDraft({ drafts }) {
     await drafts.setCorrection(form.draftId, !form.getState().draft.isCorrection);
     await form.reload();
-    setEditsAtStart(form.getState().draft.editCount);
     setIsAsking(false);
   }
 
-  const confirm = useFormStep(startOver);
+  const confirm = useFormStep(resetDraft);
   const toggle = useFormStep(async (services) => {
     await form.reload();
-    if (form.getState().draft.editCount > editsAtStart) setIsAsking(true);
-    else await startOver(services);
+    if (form.getState().draft.editCount > 0) setIsAsking(true);
+    else await resetDraft(services);
   });
 
   return { toggle, confirm, isAsking, cancel: () => setIsAsking(false) };

@@ -7,23 +7,26 @@ import { useForm, useFormSlice } from './formContext.js';
 export default function useMoment(name) {
   const { now } = useDevice();
   const form = useForm();
-  const current = () => form.getState().values[name];
-  const changed = (changes) => ({ ...current(), ...changes, offset: null });
+  const getMoment = () => form.getState().values[name];
+  const mergeChanges = (changes) => ({ ...getMoment(), ...changes, offset: null });
+
+  function setMoment(moment) {
+    form.set(name, moment);
+    // A departure without a time follows the arrival's date.
+    if (!form.getState().values.departure.time) form.set('departure.date', moment.date);
+  }
 
   return {
     ...useFormSlice(({ values }) => values[name]),
-    setNow: () => form.set(name, momentOf(now())),
-    typeTime: (time) => form.type(name, changed({ time })),
-    pickTime: (time) => form.set(name, changed({ time })),
+    setNow: () => setMoment(momentOf(now())),
+    typeTime: (time) => form.type(name, mergeChanges({ time })),
+    pickTime: (time) => form.set(name, mergeChanges({ time })),
 
     /** Shows `930` as it was understood: `09:30`. */
-    tidyTime: () => form.set(`${name}.time`, parseClock(current().time) ?? current().time),
+    tidyTime: () => form.set(`${name}.time`, parseClock(getMoment().time) ?? getMoment().time),
 
     pickDate(date) {
-      if (date === current().date) return;
-      form.set(name, changed({ date }));
-      // A report written up the next day should not need both dates changed.
-      if (!form.getState().values.departure.time) form.set('departure.date', date);
+      if (date !== getMoment().date) setMoment(mergeChanges({ date }));
     },
   };
 }

@@ -11,7 +11,7 @@ import NewColleague from './NewColleague.jsx';
 export default function ColleaguesSection() {
   const { t } = useTranslation();
   const { people, setChosen, add } = useColleagues();
-  const isLinked = useFormSlice(({ draft }) => Boolean(draft.company.remoteCompanyId));
+  const hasPortal = useFormSlice(({ draft }) => Boolean(draft.company.hasPortal));
   const isLocked = useIsLocked();
   const shown = people.filter(({ isChosen }) => isChosen || !isLocked);
 
@@ -33,9 +33,9 @@ export default function ColleaguesSection() {
           ))}
         </View>
       ) : (
-        <QuietText>{t(isLinked ? 'editor.colleagues.noneAtOffice' : 'editor.colleagues.noneYet')}</QuietText>
+        <QuietText>{t(hasPortal ? 'editor.colleagues.noneAtOffice' : 'editor.colleagues.noneYet')}</QuietText>
       )}
-      {!isLinked && !isLocked && <NewColleague onAdd={add} />}
+      {!hasPortal && !isLocked && <NewColleague onAdd={add} />}
     </FormSection>
   );
 }

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { customerFormSchema } from '../../services/customers/customerFormSchema.js';
-import { customerFields } from '../../services/reports/draftForms.js';
+import { getCustomerValues } from '../../services/reports/draftForms.js';
 import useAction from '../useAction.js';
 
 export default function useCustomerForm(customer) {
@@ -12,7 +12,7 @@ export default function useCustomerForm(customer) {
     else setSaved(true);
   });
   const form = useFormik({
-    initialValues: customerFields(customer).customer,
+    initialValues: getCustomerValues(customer),
     validationSchema: customerFormSchema,
     onSubmit: save.run,
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { customerFields } from '../../services/reports/draftForms.js';
+import { createCustomerFields, getCustomerValues } from '../../services/reports/draftForms.js';
 import { withCustomer } from './customerChanges.js';
 import { useForm } from './formContext.js';
 import useUndoOffer from './useUndoOffer.js';
@@ -16,17 +16,17 @@ export default function useCustomerChoice() {
     /** What was typed stays where the record has nothing, and another address typed there becomes the work site. */
     pick(stored) {
       const { values } = form.getState();
-      const typed = values.customerId ? customerFields({}).customer : values.customer;
+      const typed = values.customerId ? getCustomerValues({}) : values.customer;
       const recorded = Object.fromEntries(Object.entries(stored).filter(([, value]) => value));
-      const { customerId, customer } = customerFields({ ...typed, ...recorded });
-      form.update(() => ({ ...withCustomer({ ...values, customer: typed }, customer), customerId }));
+      const fields = createCustomerFields(stored, { ...typed, ...recorded });
+      form.update(() => ({ ...withCustomer({ ...values, customer: typed }, fields.customer), ...fields }));
       Keyboard.dismiss();
     },
 
     clear() {
-      const { customerId, customer, siteAddress } = form.getState().values;
-      merge({ ...customerFields({}), siteAddress: '' });
-      offerUndo(t('editor.customer.cleared'), () => merge({ customerId, customer, siteAddress }));
+      const { customerId, initialCustomer, customer, siteAddress } = form.getState().values;
+      merge({ ...createCustomerFields(), siteAddress: '' });
+      offerUndo(t('editor.customer.cleared'), () => merge({ customerId, initialCustomer, customer, siteAddress }));
       form.anchors.focus('customer.name');
     },
   };

@@ -21,10 +21,11 @@ export function useKnownEquipment() {
   const { companyId } = useForm();
   const customer = useFormSlice(({ savedValues }) => savedValues.customer);
   const customerId = useFormSlice(({ savedValues }) => savedValues.customerId);
+  const initialCustomer = useFormSlice(({ savedValues }) => savedValues.initialCustomer);
   const listed = useFormSlice(({ values, savedValues, activePath }) => (activePath ? savedValues : values).equipment);
   const { data } = useServiceQuery(
     ['knownEquipment', companyId, customerId, customer],
-    ({ suggestions }) => suggestions.equipmentOf(companyId, { customerId, customer }),
+    ({ suggestions }) => suggestions.equipmentOf(companyId, { customerId, initialCustomer, customer }),
     { live: false, keepPrevious: true },
   );
   const listedKeys = new Set(listed.map(machineKey));

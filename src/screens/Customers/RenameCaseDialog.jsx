@@ -1,23 +1,32 @@
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
-import ConfirmDialog from '../../components/molecules/ConfirmDialog.jsx';
+import Button from '../../components/atoms/Button.jsx';
+import Dialog from '../../components/molecules/Dialog.jsx';
 import FormikField from '../../components/molecules/FormikField.jsx';
 import useCaseTitleForm from '../../hooks/customers/useCaseTitleForm.js';
 
-export default function RenameCaseDialog({ serviceCase, onClose }) {
+// The form state lives inside the dialog's Portal. From outside, the input would get its value one render late.
+function CaseTitleForm({ serviceCase, onClose }) {
   const { t } = useTranslation();
   const form = useCaseTitleForm(serviceCase, onClose);
   return (
-    <ConfirmDialog
-      title={t('customers.cases.rename')}
-      confirmLabel={t('common.save')}
-      busy={form.isSubmitting}
-      onConfirm={form.submitForm}
-      onDismiss={onClose}
-    >
-      <FormikProvider value={form}>
-        <FormikField name="title" label={t('customers.cases.name')} autoFocus onSubmitEditing={form.submitForm} />
-      </FormikProvider>
-    </ConfirmDialog>
+    <FormikProvider value={form}>
+      <FormikField name="title" label={t('customers.cases.name')} autoFocus onSubmitEditing={form.submitForm} />
+      <Button kind="filled" loading={form.isSubmitting} onPress={form.submitForm}>
+        {t('common.save')}
+      </Button>
+      <Button kind="text" onPress={onClose}>
+        {t('common.cancel')}
+      </Button>
+    </FormikProvider>
+  );
+}
+
+export default function RenameCaseDialog({ serviceCase, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={t('customers.cases.rename')} onDismiss={onClose}>
+      <CaseTitleForm serviceCase={serviceCase} onClose={onClose} />
+    </Dialog>
   );
 }

@@ -7,10 +7,7 @@ import { eraseReports } from '../reports/eraseReports.js';
 import { customerContent } from '../reports/formContent.js';
 import { customerFormSchema } from './customerFormSchema.js';
 import { CUSTOMER_COLUMNS, customerRow, findByVat, matchCustomer, readCustomer } from './customerRows.js';
-
-/** The stored customer that a draft's form means, or null. */
-export const customerOfForm = (tx, companyId, form) =>
-  matchCustomer(tx, companyId, customerContent(form.customer), form.customerId);
+import { findFormCustomer } from './formCustomer.js';
 
 async function requireCustomer(tx, id) {
   const customer = await readCustomer(tx, id);
@@ -22,7 +19,7 @@ async function belongingsOf(tx, id) {
   const { companyId } = await requireCustomer(tx, id);
   const drafts = [];
   for (const draft of await readDraftForms(tx, companyId)) {
-    if ((await customerOfForm(tx, companyId, draft.form))?.id === id) drafts.push(draftSummary(draft));
+    if ((await findFormCustomer(tx, companyId, draft.form))?.id === id) drafts.push(draftSummary(draft));
   }
   return [...drafts, ...(await readSummaries(tx, 'WHERE customerId = ? ORDER BY summary.arrivalAt DESC', [id]))];
 }
@@ -34,6 +31,23 @@ const handOverSharedCases = (tx, id) =>
      WHERE cases.customerId = ? AND kept.companyId = cases.companyId AND kept.caseId = cases.id`,
     [id],
   );
+
+/** Call it before the customer's reports are deleted. Open tasks stay, since the office still expects those visits. */
+async function deleteCompletedTasks(tx, customerId) {
+  const { companyId } = await requireCustomer(tx, customerId);
+  const tasks = await tx.all(
+    `SELECT id, customerName AS name, vatNumber, address,
+            id IN (SELECT taskId FROM report_summaries JOIN reports ON id = reportId WHERE customerId = ?) AS hasReport
+     FROM assigned_tasks WHERE companyId = ? AND status = 'done'`,
+    [customerId, companyId],
+  );
+  for (const task of tasks) {
+    const taskCustomer = await matchCustomer(tx, companyId, customerContent(task));
+    if (task.hasReport || taskCustomer?.id === customerId) {
+      await tx.run('DELETE FROM assigned_tasks WHERE companyId = ? AND id = ?', [companyId, task.id]);
+    }
+  }
+}
 
 export function createCustomers({ database, draftStore, trash }) {
   return {
@@ -76,6 +90,7 @@ export function createCustomers({ database, draftStore, trash }) {
     erase: (id) =>
       draftStore.inTurn(async () => {
         await database.transaction(async (tx) => {
+          await deleteCompletedTasks(tx, id);
           await eraseReports({ tx, trash }, await belongingsOf(tx, id));
           await handOverSharedCases(tx, id);
           await tx.run('DELETE FROM customers WHERE id = ?', [id]);

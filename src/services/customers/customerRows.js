@@ -38,16 +38,3 @@ export async function matchCustomer(tx, companyId, { name, vatNumber, address },
     )
   );
 }
-
-/** Adds the customer of a finalized report, or brings the known one up to date. A blank field erases nothing. */
-export async function rememberCustomer(tx, { companyId, details, pickedId }, newId) {
-  const known = await matchCustomer(tx, companyId, details, pickedId);
-  if (!known) {
-    const id = newId();
-    await tx.insert('customers', { id, companyId, ...customerRow(details) });
-    return id;
-  }
-  const filledIn = Object.fromEntries(Object.entries(details).filter(([, value]) => value));
-  await tx.update('customers', known.id, customerRow({ ...known, ...filledIn }));
-  return known.id;
-}

@@ -1,5 +1,5 @@
 import { foldText } from '@fieldslip/rules';
-import { customerOfForm } from '../customers/createCustomers.js';
+import { findFormCustomer } from '../customers/formCustomer.js';
 import { wordsFilter } from '../database/paging.js';
 
 const MOST_SUGGESTIONS = 5;
@@ -51,13 +51,14 @@ export function createSuggestions({ database, equipment }) {
     partOf: (companyId, code) =>
       lastUsed({ table: 'part_lines', column: 'description', key: 'codeKey' }, companyId, code),
 
-    equipmentOf: async (companyId, form) => equipment.ofCustomer((await customerOfForm(database, companyId, form))?.id),
+    equipmentOf: async (companyId, form) =>
+      equipment.ofCustomer((await findFormCustomer(database, companyId, form))?.id),
 
     async lastSigner(companyId, form) {
       const row = await database.first(
         `SELECT signerName FROM report_summaries AS summary CROSS JOIN signatures USING (reportId)
          WHERE customerId = ? AND role = 'customer' ORDER BY signedAtMs DESC, summary.rowid DESC LIMIT 1`,
-        [(await customerOfForm(database, companyId, form))?.id],
+        [(await findFormCustomer(database, companyId, form))?.id],
       );
       return row?.signerName ?? null;
     },

@@ -1,11 +1,11 @@
 import { toTimestamp } from '@fieldslip/rules';
 import AppError from '../../helpers/AppError.js';
 import { requireActiveCompany } from '../companies/companyRows.js';
-import { matchCustomer, readCustomer } from '../customers/customerRows.js';
+import { readCustomer } from '../customers/customerRows.js';
+import { findFormCustomer } from '../customers/formCustomer.js';
 import { latestVisitId } from '../history/summaries.js';
 import { journalFiles } from '../storage/fileJournal.js';
-import { blankForm, continuationFields, correctionFields, customerFields, taskFields } from './draftForms.js';
-import { customerContent } from './formContent.js';
+import { blankForm, continuationFields, correctionFields, createCustomerFields, taskFields } from './draftForms.js';
 import { newReportPath } from './reportFiles.js';
 import { readSignedReport } from './signedReports.js';
 import { storeWithFiles } from './storeWithFiles.js';
@@ -21,7 +21,7 @@ async function requireReport(tx, id, { correction }) {
 const listPhotoPaths = ({ photos = [] }) => photos.flatMap(({ path, printPath }) => [path, printPath]);
 
 const updateCorrectionState = (tx, draftId, report, isCorrection) =>
-  tx.run('UPDATE drafts SET isCorrection = ?, customerRemarks = ? WHERE reportId = ?', [
+  tx.run('UPDATE drafts SET isCorrection = ?, customerRemarks = ?, editCount = 0 WHERE reportId = ?', [
     isCorrection,
     isCorrection ? report.document.customerRemarks : '',
     draftId,
@@ -66,10 +66,10 @@ export function createDraftStarters(core) {
   const setCorrection = (id, correction) =>
     draftStore.withOpenDraft(id, async (draft) => {
       if (draft.isCorrection === correction) return;
-      const report = await requireReport(database, draft.previous?.id, { correction });
+      const report = await requireReport(database, draft.previousReportId, { correction });
       const fields = await createFollowUpFields(id, report, correction);
       await database.transaction(async (tx) => {
-        await draftStore.writeForm(tx, id, { ...blankForm(device.now()), ...fields });
+        await draftStore.writeForm(tx, draft, { ...blankForm(device.now()), ...fields });
         await updateCorrectionState(tx, id, report, correction);
         await journalFiles(tx, device, listPhotoPaths(fields));
       });
@@ -100,7 +100,7 @@ export function createDraftStarters(core) {
     start: ({ companyId, customerId }) =>
       database.transaction(async (tx) => {
         const customer = await readCustomer(tx, customerId);
-        return insertDraft(tx, { companyId }, customer && customerFields(customer));
+        return insertDraft(tx, { companyId }, customer && createCustomerFields(customer));
       }),
 
     /** The task's one draft, started now if there is none. */
@@ -119,8 +119,12 @@ export function createDraftStarters(core) {
         if (!task) throw new AppError('errors.taskGone');
 
         const previous = await readSignedReport(tx, await latestVisitId(tx, companyId, task.caseId));
-        const details = customerContent({ ...task, name: task.customerName });
-        const customer = await matchCustomer(tx, companyId, details, previous?.customerId);
+        // The office copies a follow-up task's customer from the previous report.
+        const customer = await findFormCustomer(tx, companyId, {
+          customerId: previous?.customerId,
+          initialCustomer: previous?.document.customer,
+          customer: { ...task, name: task.customerName },
+        });
         const fields = { ...(previous && (await carriedOver(tx, previous))), ...taskFields(task, customer) };
         return insertDraft(tx, { companyId, caseId: task.caseId, previousReportId: previous?.id, taskId }, fields);
       }),

@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import AppError from '../../helpers/AppError.js';
 import { readCompany } from '../companies/companyRows.js';
+import { findFormCustomer } from '../customers/formCustomer.js';
+import { formContent } from './formContent.js';
 
 /** The images that a draft would be printed with. Until the customer signs, the logo is the company's own file. */
 export const draftImages = ({ isLocked, logoPath, company, form, signatures }) => ({
@@ -9,15 +11,23 @@ export const draftImages = ({ isLocked, logoPath, company, form, signatures }) =
   signatures: { customer: signatures.customer?.pngPath ?? null, technician: signatures.technician?.pngPath ?? null },
 });
 
-async function readPrevious(tx, id) {
+/** Resolves to the draft's `{ caseId, caseTitle, previous }`. */
+async function readCaseLink(tx, { id, companyId, caseId, caseTitle, previousReportId, taskId, isCorrection, form }) {
   const row = await tx.first(
-    'SELECT id, number, visitId, revision, isReplaced FROM reports JOIN report_summaries ON reportId = id WHERE id = ?',
-    [id],
+    `SELECT id, number, visitId, revision, isReplaced, customerId
+     FROM reports JOIN report_summaries ON reportId = id WHERE id = ?`,
+    [previousReportId],
   );
-  if (!row) return null;
-  const { isReplaced, ...previous } = row;
-  return { ...previous, canBeCorrected: !isReplaced };
+  if (!row) return { caseId, caseTitle, previous: null };
+  const { isReplaced, customerId, ...previous } = row;
+  const isSameCustomer = (await findFormCustomer(tx, companyId, form))?.id === customerId;
+  // A continuation that was changed to another customer opens a new case. A task's case is set by the office.
+  if (!isSameCustomer && !isCorrection && !taskId) return { caseId: id, caseTitle: null, previous: null };
+  return { caseId, caseTitle, previous: { ...previous, canBeCorrected: !isReplaced } };
 }
+
+/** Equal for two forms that give the same report, such as with the times `1230` and `12:30`. */
+const serializeContent = (form) => JSON.stringify([formContent(form), form.photos.map(({ path }) => path)]);
 
 /** Reads and changes stored drafts, for the services that edit, sign and finalize them. */
 export function createDraftStore({ database, settings }) {
@@ -53,18 +63,18 @@ export function createDraftStore({ database, settings }) {
         [id],
       );
       if (!row) return null;
-      const { document, previousReportId, ...draft } = { ...row, form: JSON.parse(row.form) };
+      const { document, ...draft } = { ...row, form: JSON.parse(row.form) };
       const company = await readCompany(tx, row.companyId);
-      const previous = await readPrevious(tx, previousReportId);
+      const caseLink = await readCaseLink(tx, draft);
       return {
         ...draft,
         ...(await withTechnician(tx, draft)),
         company,
         companyName: company.name,
-        previous,
+        ...caseLink,
         frozenContent: JSON.parse(document),
         isLocked: document !== null,
-        isCorrection: Boolean(row.isCorrection && previous),
+        isCorrection: Boolean(row.isCorrection && caseLink.previous),
         wasRestored: Boolean(row.wasRestored),
       };
     });
@@ -90,11 +100,12 @@ export function createDraftStore({ database, settings }) {
         return work(draft);
       }),
 
-    /** Counts only real changes, so that saving the same form again never voids the customer's review. */
-    writeForm: (tx, id, form) =>
-      tx.run('UPDATE drafts SET form = ?1, editCount = editCount + 1 WHERE reportId = ?2 AND form <> ?1', [
+    /** Increments `editCount` only if the content changes, so reformatting a field never invalidates a review. */
+    writeForm: (tx, draft, form) =>
+      tx.run('UPDATE drafts SET form = ?, editCount = editCount + ? WHERE reportId = ?', [
         JSON.stringify(form),
-        id,
+        serializeContent(form) === serializeContent(draft.form) ? 0 : 1,
+        draft.id,
       ]),
   };
 }

@@ -47,7 +47,7 @@ export function createDrafts(core) {
       draftStore.withDraft(id, async (draft) => {
         if (JSON.stringify(form) === JSON.stringify(draft.form)) return;
         if (draft.isLocked) throw new AppError('errors.draftLocked');
-        await draftStore.writeForm(database, id, form);
+        await draftStore.writeForm(database, draft, form);
       }),
 
     discard: (id) =>

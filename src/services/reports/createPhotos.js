@@ -25,12 +25,13 @@ export function createPhotos({ database, device, draftStore }) {
   }
 
   const addOne = (draftId, uri) =>
-    draftStore.withOpenDraft(draftId, async ({ form }) => {
+    draftStore.withOpenDraft(draftId, async (draft) => {
+      const { form } = draft;
       if (form.photos.length >= LIMITS.photos) throw new AppError('validation.tooManyPhotos');
       const stored = await withPrintCopy(draftId, await storeRendered(draftId, 'photo.jpg', uri, STORED_PHOTO));
       const takenAt = toTimestamp(device.now());
       const photo = { id: device.newId(), takenAt, caption: '', ...stored, originalPath: stored.path, marks: [] };
-      await draftStore.writeForm(database, draftId, { ...form, photos: [...form.photos, photo] });
+      await draftStore.writeForm(database, draft, { ...form, photos: [...form.photos, photo] });
       return photo;
     });
 

@@ -85,7 +85,7 @@ export function createSigning(core) {
         const logoPath = await copyLogo(draft);
         await database.transaction(async (tx) => {
           // Pins a technician's name that was only filled in from Settings.
-          await draftStore.writeForm(tx, id, draft.form);
+          await draftStore.writeForm(tx, draft, draft.form);
           await tx.insert('signatures', signature);
           await journalFiles(tx, device, [signature.pngPath, logoPath]);
           await tx.update('reports', id, { document: JSON.stringify(content), logoPath });

@@ -3,22 +3,25 @@ import { momentOf, momentOfTimestamp } from '../../helpers/moments.js';
 
 // What a draft's form starts with, for each way of starting one.
 
-/** A customer, stored or not, as the form holds it. */
-export const customerFields = ({ id = null, name, vatNumber, address, phone, email }) => ({
-  customerId: id,
-  customer: {
-    name: name ?? '',
-    vatNumber: vatNumber ?? '',
-    address: address ?? '',
-    phone: phone ?? '',
-    email: email ?? '',
-  },
+export const getCustomerValues = ({ name, vatNumber, address, phone, email }) => ({
+  name: name ?? '',
+  vatNumber: vatNumber ?? '',
+  address: address ?? '',
+  phone: phone ?? '',
+  email: email ?? '',
+});
+
+/** `record` is the picked customer, if any, and `details` fills the inputs. `initialCustomer` is the baseline for edits. */
+export const createCustomerFields = (record = {}, details = record) => ({
+  customerId: record.id ?? null,
+  initialCustomer: getCustomerValues(record),
+  customer: getCustomerValues(details),
 });
 
 export function blankForm(now) {
   const arrival = momentOf(now);
   return {
-    ...customerFields({}),
+    ...createCustomerFields(),
     siteAddress: '',
     workType: null,
     arrival,
@@ -35,7 +38,7 @@ export function blankForm(now) {
 }
 
 export const continuationFields = ({ document }, customer, newId) => ({
-  ...customerFields(customer),
+  ...createCustomerFields(customer),
   siteAddress: document.siteAddress ?? '',
   equipment: document.equipment.map(({ model, serial }) => ({ id: newId(), model, serial })),
 });
@@ -71,10 +74,10 @@ export function taskFields({ customerName, address, vatNumber, phone, workType }
     address: known?.address || address,
     phone: phone || known?.phone,
   };
-  const isElsewhere = address && foldText(address) !== foldText(customer.address);
+  const isOtherAddress = foldText(address) !== foldText(customer.address);
   return {
-    ...customerFields(customer),
-    ...(isElsewhere && { siteAddress: address }),
+    ...createCustomerFields(known ?? {}, customer),
+    ...(address && { siteAddress: isOtherAddress ? address : '' }),
     workType: WORK_TYPES.includes(workType) ? workType : null,
   };
 }

@@ -3,7 +3,7 @@ import AppError from '../../helpers/AppError.js';
 import { requireActiveCompany } from '../companies/companyRows.js';
 import { nextFreeNumber } from '../companies/numbering.js';
 import { fileUnderCase } from '../customers/caseRows.js';
-import { rememberCustomer } from '../customers/customerRows.js';
+import { saveFormCustomer } from '../customers/formCustomer.js';
 import { journalFiles } from '../storage/fileJournal.js';
 import { draftImages } from './createDraftStore.js';
 import { refuseUnready } from './draftChecks.js';
@@ -65,10 +65,9 @@ export const finalize = ({ database, device, draftStore, trash }, id) =>
       const company = await requireActiveCompany(tx, companyId);
       const numbering = await nextFreeNumber(tx, company);
       const document = reportSchema.validateSync(documentOf(draft, numbering, toTimestamp(device.now())));
-      const customer = { companyId, details: document.customer, pickedId: form.customerId };
       const report = {
         companyId,
-        customerId: await rememberCustomer(tx, customer, device.newId),
+        customerId: await saveFormCustomer(tx, companyId, form, device.newId),
         status: 'signed',
         uploadState: company.portalEnabled ? 'pending' : 'none',
         createdAt,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
-import { customerFields } from '../../../src/services/reports/draftForms.js';
+import { createCustomerFields } from '../../../src/services/reports/draftForms.js';
 import { at, startPhone } from '../../support/phone.js';
 
 const BAKERY = { name: 'Φούρνος', address: 'Οδός 1' };
@@ -61,7 +61,7 @@ test('suggestions put the most used first and leave out what was corrected away'
 });
 
 test('a returning customer brings their equipment and last signer', async () => {
-  const form = customerFields(BAKERY);
+  const form = createCustomerFields(BAKERY);
   assert.deepEqual(
     (await phone.suggestions.equipmentOf(companyId, form)).map(({ serial, visits }) => [serial, visits]),
     [['cr-1', 2]],
@@ -75,7 +75,7 @@ test('a returning customer brings their equipment and last signer', async () => 
 
 test('nothing crosses between companies', async () => {
   const { suggestions, equipment } = phone;
-  const form = customerFields(BAKERY);
+  const form = createCustomerFields(BAKERY);
   const lists = [
     suggestions.models(otherCompanyId, ''),
     suggestions.parts(otherCompanyId, ''),

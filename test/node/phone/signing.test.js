@@ -39,6 +39,14 @@ test('a change after the review voids it', async () => {
   await assert.rejects(phone.signing.signAsCustomer(draftId, signature), { code: 'errors.changedSinceReview' });
 });
 
+test('reformatting a time after the review does not invalidate it', async () => {
+  await phone.fillIn(draftId, { departure: at('1230') });
+  const { editCount } = await phone.signing.review(draftId);
+  await phone.fillIn(draftId, { departure: at('12:30') });
+  await phone.signing.signAsCustomer(draftId, { signerName: 'Πελάτης', png: SIGNATURE_PNG, editCount });
+  assert.equal((await phone.drafts.get(draftId)).isLocked, true);
+});
+
 test("the customer's signature locks every way of editing, and unlocking removes it", async () => {
   await phone.signBoth(draftId);
   const { form, signatures } = await phone.drafts.get(draftId);

@@ -21,9 +21,12 @@ const mark = record({
   points: listOf(undefined, Infinity).test('points', (points) => points.every(isPoint)),
 });
 
+const customerValues = record({ name: text(), vatNumber: text(), address: text(), phone: text(), email: text() });
+
 const form = record({
   customerId: textOrNull(),
-  customer: record({ name: text(), vatNumber: text(), address: text(), phone: text(), email: text() }),
+  initialCustomer: customerValues,
+  customer: customerValues,
   siteAddress: text(),
   workType: textOrNull().oneOf([...WORK_TYPES, null]),
   arrival: moment,

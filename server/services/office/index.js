@@ -1,4 +1,4 @@
-import { createCustomers } from './customers.js';
+import { createCustomers } from './customers/index.js';
 import { createErasurePlans } from './erasurePlans.js';
 import { createInvoicing } from './invoicing.js';
 import { createNumbering } from './numbering.js';

@@ -157,3 +157,108 @@ test('erasing the company leaves no row or file of it', async () => {
   assert.deepEqual(await dumpCompanyRows(server, office.company.id), {});
   assert.deepEqual(await server.storedFiles(), otherFiles);
 });
+
+const WITHOUT_VAT = { ...CUSTOMER, vatNumber: null };
+const NAME_ONLY = { ...WITHOUT_VAT, address: '' };
+
+test('erasing a customer known only by name removes their correction and continuation', async () => {
+  const office = await createTestOffice(server);
+  const original = await office.uploadReport({ customer: NAME_ONLY });
+  const correction = await office.uploadDocument(correctionOf(original));
+  await office.uploadReport({ sequence: 3, customer: NAME_ONLY, case: original.case });
+  await eraseCustomer(office, correction);
+  assert.deepEqual(await findStoredCustomerValues(office), []);
+});
+
+const CORRECTED_DETAILS = [
+  ['address', WITHOUT_VAT, { ...WITHOUT_VAT, address: 'ληθη 17' }],
+  ['name', WITHOUT_VAT, { ...WITHOUT_VAT, name: 'ξεχασμενου' }],
+  ['missing VAT number', NAME_ONLY, CUSTOMER],
+];
+for (const [detail, customer, correctedCustomer] of CORRECTED_DETAILS) {
+  for (const version of ['original', 'correction']) {
+    test(`erasing from the ${version} removes both versions of a visit with a corrected ${detail}`, async () => {
+      const office = await createTestOffice(server);
+      const original = await office.uploadReport({ customer });
+      const overrides = { customer: correctedCustomer, case: { id: 'new case', title: '' } };
+      const correction = await office.uploadDocument(correctionOf(original, overrides));
+      await eraseCustomer(office, { original, correction }[version]);
+      assert.deepEqual(await office.listNumbers({}), []);
+    });
+  }
+}
+
+const OTHER_CUSTOMERS = [
+  ['another VAT number', CUSTOMER, { ...CUSTOMER, vatNumber: '099900015' }],
+  ['another name and a VAT number', WITHOUT_VAT, { name: 'Άλλος', vatNumber: '099900015' }],
+  ['another name and address', WITHOUT_VAT, { name: 'Άλλος', vatNumber: null, address: 'Ερμού 1' }],
+];
+for (const [difference, customer, otherCustomer] of OTHER_CUSTOMERS) {
+  test(`erasing a customer keeps a correction with ${difference}, and its follow-up task`, async () => {
+    const office = await createTestOffice(server);
+    const original = await office.uploadReport({ customer });
+    const correction = await office.uploadDocument(correctionOf(original, { customer: otherCustomer }));
+    await office.postForm(`/office/reports/${correction.id}/follow-up`);
+
+    await eraseCustomer(office, original);
+
+    assert.deepEqual(await office.listNumbers({}), ['A1-2']);
+    assert.equal((await office.fetchPhoneTasks()).length, 1);
+  });
+}
+
+test('erasing a customer keeps the other records of a namesake whom a corrected report named', async () => {
+  const office = await createTestOffice(server);
+  const namesake = { ...WITHOUT_VAT, address: 'Ερμού 1', phone: null };
+  const original = await office.uploadReport({ customer: namesake });
+  const correction = await office.uploadDocument(correctionOf(original, { customer: WITHOUT_VAT }));
+  await office.uploadReport({ sequence: 3, customer: namesake });
+  await office.createTask({ customerName: namesake.name, address: namesake.address });
+
+  await eraseCustomer(office, correction);
+
+  assert.deepEqual(await office.listNumbers({}), ['A1-3']);
+  assert.equal((await office.fetchPhoneTasks()).length, 1);
+});
+
+const TASK_CONTACTS = { 'work site': { address: 'Αποθήκη Β' }, 'phone number': { phone: '690 000 0077' } };
+for (const [detail, taskValues] of Object.entries(TASK_CONTACTS)) {
+  for (const section of ['reports', 'tasks']) {
+    test(`erasing from ${section} removes a report and a task that share a name and a ${detail}`, async () => {
+      const office = await createTestOffice(server);
+      const report = await office.uploadReport({ customer: WITHOUT_VAT, siteAddress: 'Αποθήκη Β' });
+      const task = await office.createTask({ customerName: CUSTOMER.name, ...taskValues });
+      const { id } = section === 'reports' ? report : task;
+      await confirmErasure(office, `/office/${section}/${id}/erase-customer`);
+      assert.deepEqual(await findStoredCustomerValues(office), []);
+    });
+  }
+}
+
+test('erasing a customer keeps another customer’s task at the same work site', async () => {
+  const office = await createTestOffice(server);
+  const document = await office.uploadReport({ customer: WITHOUT_VAT, siteAddress: 'Αποθήκη Β' });
+  await office.createTask({ address: 'Αποθήκη Β' });
+  await eraseCustomer(office, document);
+  assert.equal((await office.fetchPhoneTasks()).length, 1);
+});
+
+test('erasing a task’s customer keeps reports with the same name and address but another VAT number', async () => {
+  const office = await createTestOffice(server);
+  await office.uploadReport({ customer: CUSTOMER });
+  await office.uploadReport({ sequence: 2, customer: WITHOUT_VAT });
+  const task = await office.createTask({
+    customerName: CUSTOMER.name,
+    address: CUSTOMER.address,
+    vatNumber: '099900015',
+  });
+  await confirmErasure(office, `/office/tasks/${task.id}/erase-customer`);
+  assert.deepEqual(await office.listNumbers({}), ['A1-2', 'A1-1']);
+});
+
+test('an open task links to its customer’s erasure', async () => {
+  const office = await createTestOffice(server);
+  const { id } = await office.createTask();
+  const { html } = await office.getPage(`/office/tasks/${id}`);
+  assert.ok(html.querySelector(`a[href="/office/tasks/${id}/erase-customer"]`));
+});

@@ -10,14 +10,17 @@ const headingKey = (text) =>
 
 const getHeadingKeys = (cells) => Array.from(cells.slice(0, MOST_COLUMNS), (text = '') => headingKey(text));
 
-/** Recognises the row of headings. `columns` is as `readTable` takes it. */
+/** Detects the header row and maps its columns to fields. See `readTable` for `columns`. */
 export function createHeadings(columns) {
-  const wanted = Object.entries(columns).map(([field, { headings, label }]) => ({
+  const fields = Object.entries(columns).map(([field, { headings, label, append }]) => ({
     field,
     label,
     keys: headings.map(headingKey),
+    appendAfterKeys: (append?.after ?? headings).map(headingKey),
+    appendKeys: (append?.headings ?? []).map(headingKey),
+    separator: append?.separator,
   }));
-  const required = wanted.filter(({ label }) => label);
+  const required = fields.filter(({ label }) => label);
   let fewestMissing = required;
 
   function isHeader(cells) {
@@ -27,19 +30,25 @@ export function createHeadings(columns) {
     return missing.length === 0;
   }
 
-  /** `[field, column]` for each field, by its best heading in this row; the column is -1 where it has none. */
-  function placesIn(cells) {
-    const present = getHeadingKeys(cells);
-    return wanted.map(({ field, keys }) => {
-      const key = keys.find((candidate) => present.includes(candidate));
-      const column = present.indexOf(key);
-      if (column !== present.lastIndexOf(key))
-        throw new TableError('repeatedHeading', { heading: cells[column].trim() });
-      return [field, column];
+  /** Returns `{ field, columns, separator }` for each field. `columns` is empty if the header lacks the field. */
+  function mapColumns(cells) {
+    const presentKeys = getHeadingKeys(cells);
+    const isPresent = (key) => presentKeys.includes(key);
+
+    function getColumn(key) {
+      const column = presentKeys.indexOf(key);
+      if (column === presentKeys.lastIndexOf(key)) return column;
+      throw new TableError('repeatedHeading', { heading: cells[column].trim() });
+    }
+
+    return fields.map(({ field, keys, appendAfterKeys, appendKeys, separator }) => {
+      const mainKey = keys.find(isPresent);
+      const fieldKeys = appendAfterKeys.includes(mainKey) ? [mainKey, ...appendKeys] : [mainKey];
+      return { field, columns: [...new Set(fieldKeys)].filter(isPresent).map(getColumn), separator };
     });
   }
 
   const notFound = () => new TableError('noHeadings', { headings: fewestMissing.map(({ label }) => label).join(', ') });
 
-  return { isHeader, placesIn, notFound };
+  return { isHeader, mapColumns, notFound };
 }

@@ -1,20 +1,15 @@
 import { createReadStream } from 'node:fs';
-import { cleanText } from '@fieldslip/rules';
 import { csvSheets } from './csvRows.js';
 import { createHeadings } from './headings.js';
-import { rowProblem } from './rowProblem.js';
+import { createRowReader } from './rowReader.js';
 import { TableError } from './TableError.js';
 import { xlsxSheets } from './xlsxRows.js';
 
-const MOST_ROWS_ABOVE_HEADER = 100;
+const MAX_ROWS_ABOVE_HEADER = 100;
 const CHUNK_BYTES = 64 * 1024;
 const ZIP_SIGNATURE = '504b0304';
 // An .xls file, or an .xlsx file locked with a password.
 const COMPOUND_SIGNATURE = 'd0cf11e0';
-const FORMULA_ERROR = /^#(N\/A|Δ\/Υ|[\p{Lu}/.0]+[!?;])$/u;
-// How exports keep a spreadsheet from dropping leading zeros: ="0123" and '0123.
-const KEPT_AS_TEXT = /^="(.*)"$|^'(\+?[\d ]+)$/;
-const NO_BREAK_SPACE = /[\u00a0\u202f]/g;
 
 async function* bytesOf(source) {
   if (!Buffer.isBuffer(source)) return yield* createReadStream(source);
@@ -30,56 +25,38 @@ async function sheetsOf(source, limits) {
   throw new TableError('empty');
 }
 
-const normalizeCell = (cell) => cleanText(cell).replace(NO_BREAK_SPACE, ' ').replace(KEPT_AS_TEXT, '$1$2').normalize();
-
-/** Reads the rows under a header. Answers null for a row that says nothing: an empty one, or the header again. */
-function rowReader(header, places, { sheet, isDelimited }) {
-  const headings = header.map(normalizeCell);
-  return ({ line, cells, error }) => {
-    if (error) throw error;
-    const row = { line, sheet, values: {}, problems: [] };
-    let saysSomething = false;
-    for (const [field, column] of places) {
-      const value = normalizeCell(cells[column]);
-      row.values[field] = value;
-      saysSomething ||= value !== '' && value !== headings[column];
-      if (FORMULA_ERROR.test(value)) row.problems.push(rowProblem(field, 'formulaError', value));
-    }
-    // An unquoted delimiter inside a cell pushes the later cells under the wrong headings.
-    const beyond = isDelimited && cells.slice(header.length).find(cleanText);
-    if (beyond) row.problems.push(rowProblem(null, 'extraCells', normalizeCell(beyond)));
-    return saysSomething ? row : null;
-  };
-}
-
 /**
- * Streams the rows of an .xlsx or UTF-8 CSV file, given by its path or its bytes, in batches of
- * `{ line, sheet, values, problems }`. `values` holds a text for each field. A workbook gives every visible sheet
- * that has the headings, and `sheet` names all but the first. Throws a TableError for a file that is no such table.
- * @param columns `{ field: { headings, label } }`: the best heading comes first, and a `label` makes it required
+ * Streams the rows of an .xlsx or UTF-8 CSV file, given as a path or a Buffer, in batches of
+ * `{ line, sheet, values, problems }`. `values` has a string for each field. Every visible sheet with the headings is
+ * read, and `sheet` is null for the first. Throws a TableError if the file is not such a table.
+ * @param columns `{ field: { headings, label, append } }`. The first of `headings` that is present is read, and a
+ *   `label` makes it required. The columns of `append.headings` are joined to it with `append.separator`; with
+ *   `append.after`, only if it has one of those headings.
+ * @param options `mostUnpackedBytes`, and `onIgnoredCell(heading)` for each non-empty cell that no field reads
  */
-export async function* readTable(source, columns, limits = {}) {
+export async function* readTable(source, columns, { onIgnoredCell, ...limits } = {}) {
   const headings = createHeadings(columns);
-  let isFound = false;
+  let hasFoundHeader = false;
 
   for await (const { name, batches } of await sheetsOf(source, limits)) {
     const isDelimited = name === null;
-    let rowsAbove = 0;
+    let scannedRowCount = 0;
     let readRow;
     for await (let rows of batches) {
       if (!readRow) {
-        const at = rows.findIndex(({ cells }) => headings.isHeader(cells));
-        rowsAbove += rows.length;
-        if (at === -1 && rowsAbove >= MOST_ROWS_ABOVE_HEADER) break;
-        if (at === -1) continue;
-        const { cells } = rows[at];
-        readRow = rowReader(cells, headings.placesIn(cells), { sheet: isFound ? name : null, isDelimited });
-        isFound = true;
-        rows = rows.slice(at + 1);
+        const headerIndex = rows.findIndex(({ cells }) => headings.isHeader(cells));
+        scannedRowCount += rows.length;
+        if (headerIndex === -1 && scannedRowCount >= MAX_ROWS_ABOVE_HEADER) break;
+        if (headerIndex === -1) continue;
+        const { cells } = rows[headerIndex];
+        const sheet = hasFoundHeader ? name : null;
+        readRow = createRowReader(cells, headings.mapColumns(cells), { sheet, isDelimited, onIgnoredCell });
+        hasFoundHeader = true;
+        rows = rows.slice(headerIndex + 1);
       }
       yield rows.map(readRow).filter(Boolean);
     }
-    if (isFound && isDelimited) return;
+    if (hasFoundHeader && isDelimited) return;
   }
-  if (!isFound) throw headings.notFound();
+  if (!hasFoundHeader) throw headings.notFound();
 }

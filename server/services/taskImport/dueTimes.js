@@ -9,8 +9,8 @@ import { instantAt } from '../zonedTimes.js';
 const DEFAULT_CLOCK = '09:00';
 const LONGEST_SPELLING = 80;
 const SHORTEST_ABBREVIATION = 3;
-// A date cell that has lost its format shows the spreadsheet's serial number.
-const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
+// A date cell that has lost its format shows the spreadsheet's serial number. 50327 may mean 5/03/27 instead.
+const SERIAL_DATE = /^\d(?!0[1-9]|1[0-2])\d{4}([.,]\d+)?$/;
 const LEADING_NUMBERS = /^(\D*)(\d\d?)([ /.-]+)(\d\d?)(?=[ /.-])/;
 
 const namesOf = (unit, count) =>

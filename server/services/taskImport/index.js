@@ -9,10 +9,11 @@ import { TASK_COLUMNS } from './columns.js';
 import { createTaskRowParser } from './taskRows.js';
 
 const MAX_UNPACKED_BYTES = 20 * MEGABYTE;
+const MAX_HEADING_LENGTH = 80;
 
-/** Equal for two tasks that ask for the same visit. */
-function importKeyOf({ customerName, address, vatNumber, workType, notes, dueAt, technicianId }) {
-  const texts = [customerName, address, vatNumber, workType, notes, technicianId].map(foldText);
+/** Returns a hash that is equal for duplicate tasks. */
+function getImportKey({ customerName, address, vatNumber, phone, workType, notes, dueAt, technicianId }) {
+  const texts = [customerName, address, vatNumber, phone, workType, notes, technicianId].map(foldText);
   return hash('sha256', JSON.stringify([...texts, new Date(dueAt)]));
 }
 
@@ -22,7 +23,7 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
 
   /** Those of `tasks` that repeat neither an earlier one nor a stored one, imported or typed. */
   async function newAmong(companyId, tasks, transaction) {
-    const keys = tasks.map(importKeyOf);
+    const keys = tasks.map(getImportKey);
     const stored = await Task.findAll({
       where: {
         companyId,
@@ -31,7 +32,7 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
       raw: true,
       transaction,
     });
-    const seen = new Set(stored.flatMap((task) => [task.importKey, importKeyOf(task)]));
+    const seen = new Set(stored.flatMap((task) => [task.importKey, getImportKey(task)]));
     return tasks.filter((_, at) => !seen.has(keys[at]) && seen.add(keys[at]));
   }
 
@@ -40,8 +41,13 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
       throw new TableError('tooLarge', { megabytes: limits.taskFileBytes / MEGABYTE });
     }
     const rows = [];
+    const ignoredHeadings = new Set();
+    const onIgnoredCell = (heading) => ignoredHeadings.add(heading.slice(0, MAX_HEADING_LENGTH));
     let characterCount = 0;
-    for await (const batch of readTable(bytes, TASK_COLUMNS, { mostUnpackedBytes: MAX_UNPACKED_BYTES })) {
+    for await (const batch of readTable(bytes, TASK_COLUMNS, {
+      mostUnpackedBytes: MAX_UNPACKED_BYTES,
+      onIgnoredCell,
+    })) {
       for (const row of batch) {
         rows.push(row);
         if (rows.length > limits.taskFileRows) throw new TableError('tooManyRows', { most: limits.taskFileRows });
@@ -52,13 +58,16 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
       await setImmediate();
     }
     if (rows.length === 0) throw new TableError('noRows');
-    return rows;
+    return { tableRows: rows, ignoredHeadings: [...ignoredHeadings] };
   }
 
   return {
-    /** Returns `{ rows: [{ line, sheet, task, technicianName, problems, isDuplicate }] }` or throws a TableError. */
+    /**
+     * Returns `{ rows: [{ line, sheet, task, technicianName, problems, isDuplicate }], ignoredHeadings }`, or throws a
+     * TableError. `ignoredHeadings` names the non-empty columns that were not read.
+     */
     async preview(company, bytes) {
-      const tableRows = await readRowsWithinLimits(bytes);
+      const { tableRows, ignoredHeadings } = await readRowsWithinLimits(bytes);
       const parseRow = createTaskRowParser(company, await rosterOf(company.id), tableRows);
       const rows = [];
       for (const tableRow of tableRows) {
@@ -70,6 +79,7 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
       const validTasks = rows.filter(({ problems }) => problems.length === 0).map(({ task }) => task);
       const newTasks = new Set(await newAmong(company.id, validTasks));
       return {
+        ignoredHeadings,
         rows: rows.map((row) => ({ ...row, isDuplicate: row.problems.length === 0 && !newTasks.has(row.task) })),
       };
     },
@@ -87,7 +97,7 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
             ...task,
             companyId,
             technicianId: roster.has(task.technicianId) ? task.technicianId : null,
-            importKey: importKeyOf(task),
+            importKey: getImportKey(task),
           })),
           { transaction, returning: false },
         );

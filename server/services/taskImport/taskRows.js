@@ -28,8 +28,8 @@ const nameKey = (name) =>
 const ANYONE = ['', 'anyone', 'any', 'οποιοσδήποτε', 'οποιονδήποτε', 'όλοι'].map(nameKey);
 
 // A spreadsheet that treats a phone number as a number appends a decimal, or rounds it to 3.02E+11.
-const TRAILING_DECIMAL = /^(\d{10,})[.,]00?$/;
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+const TRAILING_DECIMAL = /(\d{10,})[.,]00?\b/g;
+const SCIENTIFIC_NOTATION = /\dE\+\d/i;
 
 const blankIfDash = (value) => (/^\p{Pd}+$/u.test(value) ? '' : value);
 

@@ -56,3 +56,7 @@ test('a phone number in scientific notation is a problem of its row', async () =
 test('a no-break space is read as a space', async () => {
   assert.deepEqual(await previewField('customerName', [['Άλφα\u00a0Α.Ε.', '5/3/2027']]), ['Άλφα Α.Ε.']);
 });
+
+test('five digits that could be day, month and year are not read as a serial number', async () => {
+  assert.deepEqual(await previewDates(['50327']), ['import.row.date']);
+});

@@ -1,9 +1,9 @@
 import { LogController } from 'fastify';
 
-/** Pino's options. Headers, queries and SQL parameters hold secrets and customers' details, so none is logged. */
+/** Pino's options. URLs, headers and SQL parameters contain secrets and customers' details, so none is logged. */
 export const LOGGER = Object.freeze({
   serializers: {
-    req: ({ method, url, ip }) => ({ method, path: url.split('?')[0], ip }),
+    req: ({ method, routeOptions, ip }) => ({ method, route: routeOptions?.url, ip }),
     err: ({ name, code, parent, message, stack }) => ({ type: name, code: code ?? parent?.code, message, stack }),
   },
 });

@@ -18,12 +18,15 @@ async function readLog() {
   return logLines.join('');
 }
 
-test('a request logs one JSON line with its method, path, address and status', async () => {
+test('a request logs one JSON line with its method, route, address and status', async () => {
   await server.call(code, tasksPath);
 
   const { req, status } = JSON.parse(await readLog());
 
-  assert.deepEqual({ ...req, status }, { method: 'GET', path: tasksPath, ip: '127.0.0.1', status: 200 });
+  assert.deepEqual(
+    { ...req, status },
+    { method: 'GET', route: '/companies/:companyId/tasks', ip: '127.0.0.1', status: 200 },
+  );
 });
 
 test('the log omits the token, cookies and the query string', async () => {
@@ -38,6 +41,11 @@ test('the log omits the token, cookies and the query string', async () => {
 test('the log omits the query string of an unknown route', async () => {
   await fetch(`${server.url}/unknown?key=s3cret`);
   assert.ok(!(await readLog()).includes('s3cret'));
+});
+
+test('the log omits a VAT number that was looked up', async () => {
+  await fetch(`${server.url}/registry/vat/099900015`);
+  assert.ok(!(await readLog()).includes('099900015'));
 });
 
 test('a failed insert logs its cause without the report’s content', async () => {

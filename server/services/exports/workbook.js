@@ -23,17 +23,24 @@ const REPORT_COLUMNS = [
   ['vatNumber', 'digits', 13, ({ document }) => document.customer.vatNumber],
 ];
 
-const visitColumns = (word) => [
+const createInvoicingColumn = (translate) => [
+  'invoicing',
+  'text',
+  24,
+  ({ invoicing }) => translate(`common.invoicing.${invoicing}`),
+];
+
+const createVisitColumns = (translate) => [
   ...REPORT_COLUMNS,
   ['address', 'text', 34, ({ document }) => document.customer.address],
   ['site', 'text', 24, ({ document }) => document.siteAddress],
-  ['workType', 'text', 16, ({ document }) => word(`common.workType.${document.workType}`)],
+  ['workType', 'text', 16, ({ document }) => translate(`common.workType.${document.workType}`)],
   ['arrival', 'dayAndClock', 17, ({ document }) => dayAndClockOf(document.arrivalAt)],
   ['departure', 'dayAndClock', 17, ({ document }) => dayAndClockOf(document.departureAt)],
   ['hours', 'hours', 8, ({ document }) => document.totalMinutes / 60],
   ['technician', 'text', 24, ({ document }) => document.technician],
   ['colleagues', 'text', 24, ({ document }) => listOf(document.colleagues)],
-  ['invoicing', 'text', 24, ({ invoicing }) => word(`common.invoicing.${invoicing}`)],
+  createInvoicingColumn(translate),
   ['replaces', 'text', 13, ({ document }) => document.correction && document.previous.number],
   ['diagnosis', 'text', 44, ({ document }) => document.diagnosis],
   ['tasksDone', 'text', 44, ({ document }) => document.tasksDone],
@@ -43,17 +50,18 @@ const visitColumns = (word) => [
   ['email', 'text', 26, ({ document }) => document.customer.email],
 ];
 
-const PART_COLUMNS = [
+const createPartColumns = (translate) => [
   ...REPORT_COLUMNS,
   ['partCode', 'digits', 16, (_, part) => part.code],
   ['partDescription', 'text', 44, (_, part) => part.description],
   ['quantity', 'number', 11, (_, part) => part.quantity],
+  createInvoicingColumn(translate),
 ];
 
 /** Reports as an .xlsx stream with a sheet of visits and one of parts. Each of `reports` is `{ document, invoicing }`. */
 export function workbookStream(reports, { t }) {
-  const words = {};
-  const word = (key) => (words[key] ??= t(key));
+  const translations = {};
+  const translate = (key) => (translations[key] ??= t(key));
 
   const sheet = (name, columns, itemsOf) => ({
     name: t(`export.sheet.${name}`),
@@ -63,8 +71,8 @@ export function workbookStream(reports, { t }) {
 
   return xlsxStream(
     [
-      sheet('visits', visitColumns(word), (report) => [report]),
-      sheet('parts', PART_COLUMNS, ({ document }) => document.parts),
+      sheet('visits', createVisitColumns(translate), (report) => [report]),
+      sheet('parts', createPartColumns(translate), ({ document }) => document.parts),
     ],
     reports,
   );

@@ -53,6 +53,14 @@ test('the workbook keeps texts as texts, numbers as numbers, and the times of th
   );
 });
 
+test('a part of a replaced report is marked as replaced', async () => {
+  const stream = workbookStream([{ document: reportDocument(), invoicing: 'replaced' }], { t });
+
+  const [, partsSheet] = (await openWorkbook(await buffer(stream))).worksheets;
+
+  assert.deepEqual(partsSheet.lastColumn.values.filter(Boolean), ['Invoicing', 'common.invoicing.replaced']);
+});
+
 test('both sheets are whole and in order, with no report or with thousands', async () => {
   assert.deepEqual(await exported([]), [[], []]);
   const documents = Array.from({ length: 2000 }, (_, at) => reportDocument({ sequence: at + 1, tasksDone: '\uffff' }));

@@ -6,6 +6,7 @@ import { OperatorError } from '../OperatorError.js';
 import { batchCalls } from './batching.js';
 import { createSyncedFile } from './syncedFile.js';
 
+const FILE_KEY_LENGTH = 36;
 const SHARDS = Array.from({ length: 256 }, (_, shard) => shard.toString(16).padStart(2, '0'));
 
 function unlessMissing(error) {
@@ -107,6 +108,17 @@ export function createFiles({ config: { filesDir } }) {
       await Promise.all(entries.map(remove));
       for (const directory of new Set(entries.map((entry) => getShardDirectory(entry.fileKey))))
         await syncDirectory(directory);
+    },
+
+    /** Yields the keys of finished uploads, one directory at a time. */
+    async *listUnmarkedKeys() {
+      for (const shard of SHARDS) {
+        const names = (await readdir(getShardDirectory(shard)).catch(unlessMissing)) ?? [];
+        // Read second: an upload creates its marker before its files, and deletes it after its commit.
+        const markedKeys = await readdir(incoming);
+        const fileKeys = new Set(names.map((name) => name.slice(0, FILE_KEY_LENGTH)));
+        yield [...fileKeys].filter((fileKey) => !markedKeys.includes(fileKey));
+      }
     },
 
     /** The names marked before that time. */

@@ -2,8 +2,11 @@ import { isUuid } from '../database/ids.js';
 
 const BATCH = 500;
 
+const SELECT_UNKNOWN_KEYS = `
+  SELECT key FROM unnest($1::uuid[]) AS key WHERE NOT EXISTS (SELECT FROM reports WHERE file_key = key)`;
+
 /** Removes files that no report owns. Any number of instances may do so at once. */
-export function createSweeper({ config, database: { DiscardedFile, Report }, files }) {
+export function createSweeper({ config, database: { DiscardedFile, Report, select }, files }) {
   async function removeDiscarded() {
     for (;;) {
       const batch = await DiscardedFile.findAll({ limit: BATCH, order: ['fileKey'], raw: true });
@@ -24,6 +27,16 @@ export function createSweeper({ config, database: { DiscardedFile, Report }, fil
 
   return {
     removeDiscarded,
+
+    /** Returns the keys of files that have neither a report nor a marker, as a restored backup can contain. */
+    async findOrphanKeys() {
+      const orphanKeys = [];
+      for await (const fileKeys of files.listUnmarkedKeys()) {
+        const rows = await select(SELECT_UNKNOWN_KEYS, [fileKeys.filter(isUuid)]);
+        for (const { key } of rows) orphanKeys.push(key);
+      }
+      return orphanKeys;
+    },
 
     async sweep() {
       await removeDiscarded();

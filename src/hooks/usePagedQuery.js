@@ -3,12 +3,18 @@ import { useMemo } from 'react';
 import useLiveQueryOptions from './useLiveQueryOptions.js';
 import useServices from './useServices.js';
 
-/** A live list read a page at a time. The old rows stay in view while a new search loads. */
+/**
+ * A live list, read one page at a time. The previous rows stay visible while a new `key` loads, and `resultKey`
+ * changes when its rows arrive.
+ */
 export default function usePagedQuery(key, readPage, { enabled = true } = {}) {
   const services = useServices();
   const { data, isPending, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useLiveQueryOptions(key, { enabled }),
-    queryFn: ({ pageParam }) => readPage(services, pageParam ?? undefined),
+    queryFn: async ({ pageParam }) => ({
+      ...(await readPage(services, pageParam ?? undefined)),
+      resultKey: JSON.stringify(key),
+    }),
     initialPageParam: null,
     getNextPageParam: (page) => page.cursor,
     placeholderData: enabled ? keepPreviousData : undefined,
@@ -17,5 +23,5 @@ export default function usePagedQuery(key, readPage, { enabled = true } = {}) {
   const loadMore = () => {
     if (hasNextPage) fetchNextPage({ cancelRefetch: false });
   };
-  return { rows, loading: enabled && isPending, error, reload: refetch, loadMore };
+  return { rows, resultKey: data?.pages[0].resultKey, loading: enabled && isPending, error, reload: refetch, loadMore };
 }

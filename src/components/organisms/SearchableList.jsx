@@ -13,7 +13,7 @@ export default function SearchableList({ search, label, hint, renderRow, empty }
   return (
     <>
       <SearchField label={label} value={typed} onChangeText={setTyped} style={styles.field} />
-      <PagedList query={search} topic={search.topic} renderRow={renderRow} empty={typed ? nothingFound : empty} />
+      <PagedList query={search} renderRow={renderRow} empty={typed ? nothingFound : empty} />
     </>
   );
 }

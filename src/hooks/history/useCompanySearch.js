@@ -18,5 +18,5 @@ export default function useCompanySearch(name, readPage) {
       enabled: Boolean(company),
     },
   );
-  return { ...results, ...(!company && companyQuery), company, typed, setTyped, topic: `${companyId} ${query}` };
+  return { ...results, ...(!company && companyQuery), company, typed, setTyped };
 }

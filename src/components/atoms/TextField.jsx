@@ -8,7 +8,14 @@ import QuietText from './QuietText.jsx';
 const MAX_LABEL_FONT_SCALE = 1.2;
 const MAX_INPUT_FONT_SCALE = 1.5;
 
-const renderInput = (inputProps) => <NativeTextInput {...inputProps} maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE} />;
+// Changing `multiline` replaces the host view. `key` remounts the input, so Paper measures the label's width again.
+const renderInput = (inputProps) => (
+  <NativeTextInput
+    key={inputProps.multiline ? 'multiline' : 'singleLine'}
+    {...inputProps}
+    maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+  />
+);
 
 /**
  * `error` and `help` are translated text. `isInvalid` marks the field without a message. `style` applies to the

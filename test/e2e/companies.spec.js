@@ -105,3 +105,14 @@ test('companies: unsaved edits are kept when the stored company changes', async 
   await expect(phone.getByRole('textbox', { name: 'Next number' })).toHaveValue('2');
   await expect(phone.getByRole('textbox', { name: 'Address' })).toHaveValue('2 Edited St');
 });
+
+test('companies: a company from a setup code without a token keeps its own colleagues', async ({ phone }) => {
+  await seedPhone(phone, (services) => services.sync.link({ ...SETUP_CODE, portalToken: null }));
+  await openCompany(phone, SETUP_CODE.name);
+
+  await phone.getByRole('textbox', { name: 'Colleague’s name' }).fill('Maria Example');
+  await button(phone, 'Save').click();
+  await openCompany(phone, SETUP_CODE.name);
+
+  await expect(button(phone, 'Remove Maria Example')).toBeVisible();
+});

@@ -48,7 +48,7 @@ export default function useCompanyForm({ company, colleagues, onSaved, onNumberU
     }
     await setFieldValue('logoUri', undefined);
     if (!company) await services.settings.update({ activeCompanyId: savedId.current });
-    if (!company?.remoteCompanyId) await saveColleagues(services.colleagues, savedId.current, withNewColleague(values));
+    if (!company?.hasPortal) await saveColleagues(services.colleagues, savedId.current, withNewColleague(values));
     onSaved();
   });
 

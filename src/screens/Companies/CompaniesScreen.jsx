@@ -25,7 +25,7 @@ export default function CompaniesScreen({ navigation }) {
         {companies.map((company) => (
           <Card key={company.id}>
             <CompanyRow company={company} onPress={() => navigation.navigate('Company', { companyId: company.id })}>
-              {Boolean(company.remoteCompanyId) && (
+              {Boolean(company.hasPortal) && (
                 <Badge tone="info" icon="link-variant">
                   {t('companies.linked')}
                 </Badge>

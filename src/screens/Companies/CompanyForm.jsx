@@ -54,7 +54,7 @@ export default function CompanyForm({ company, colleagues }) {
         <DetailsSection getFieldProps={getFieldProps} isLinked={isLinked} onFocusField={focusField} />
         <LogoSection storedPath={company?.logoPath} />
         <NumberingSection getFieldProps={getFieldProps} officePrefix={isLinked ? company.prefix : null} />
-        {!isLinked && <ColleaguesSection getFieldProps={getFieldProps} />}
+        {!company?.hasPortal && <ColleaguesSection getFieldProps={getFieldProps} />}
         {company && <DeleteCompany company={company} onDeleted={() => setIsDone(true)} />}
         <LeaveGuard hasChanges={form.dirty} isDone={isDone} />
       </Screen>

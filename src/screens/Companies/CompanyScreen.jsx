@@ -8,7 +8,7 @@ const NO_COLLEAGUES = [];
 
 async function readCompany({ companies, colleagues }, companyId) {
   const company = await companies.get(companyId);
-  return { company, colleagues: company.remoteCompanyId ? [] : await colleagues.list(companyId) };
+  return { company, colleagues: company.hasPortal ? [] : await colleagues.list(companyId) };
 }
 
 export default function CompanyScreen({ route }) {

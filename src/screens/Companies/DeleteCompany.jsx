@@ -38,7 +38,7 @@ export default function DeleteCompany({ company, onDeleted }) {
           onConfirm={remove.run}
           onDismiss={close}
         >
-          {Boolean(company.remoteCompanyId) && <Notice>{t('companies.delete.linked')}</Notice>}
+          {Boolean(company.hasPortal) && <Notice>{t('companies.delete.linked')}</Notice>}
           {facts.unsent > 0 && <Notice tone="warning">{t('companies.delete.unsent', { count: facts.unsent })}</Notice>}
         </ConfirmDialog>
       )}

@@ -14,8 +14,11 @@ function buildFileName({ company, t }, extension) {
 export default async function exportRoutes(app) {
   const { files, reportSearch } = app.services;
 
-  const streamReports = ({ company, query: { includeReplaced, ...filter } }) =>
-    reportSearch.streamReports(company.id, filter, { includeReplaced });
+  function streamReports(request) {
+    const { includeReplaced, ...filter } = request.query;
+    if (filter.maxEntryId) request.recordExport(filter);
+    return reportSearch.streamReports(request.company.id, filter, { includeReplaced });
+  }
 
   app.get('/reports/export.xlsx', { schema }, (request, reply) =>
     sendFile(reply, buildFileName(request, 'xlsx'), workbookStream(streamReports(request), { t: request.t })),

@@ -2,6 +2,7 @@ import assets from '../../plugins/office/assets.js';
 import backgroundIndexing from '../../plugins/office/backgroundIndexing.js';
 import cookies from '../../plugins/office/cookies.js';
 import errorPages from '../../plugins/office/errorPages.js';
+import exportSnapshots from '../../plugins/office/exportSnapshots.js';
 import forms from '../../plugins/office/forms.js';
 import language from '../../plugins/office/language.js';
 import oneTimeCredentials from '../../plugins/office/oneTimeCredentials.js';
@@ -31,6 +32,7 @@ async function registerPlugins(app, plugins) {
 async function indexedRoutes(app) {
   app.addHook('preHandler', async ({ company }) => app.services.reportIndex.indexPendingReports(company.id));
   await registerPlugins(app, [
+    exportSnapshots,
     overviewRoutes,
     reportRoutes,
     exportRoutes,

@@ -36,8 +36,10 @@ export default async function invoicingRoutes(app) {
     return reply.redirectTo(query.returnTo, buildUnmarkedFlash(count));
   });
 
-  app.post('/invoicing/mark-all', { schema: MARK_ALL_SCHEMA }, async ({ company, query }, reply) => {
-    const result = await invoicing.markOpenReports(company.id, query);
+  app.post('/invoicing/mark-all', { schema: MARK_ALL_SCHEMA }, async (request, reply) => {
+    const { company, query } = request;
+    const maxEntryId = Math.min(query.maxEntryId, request.getExportedMaxEntryId(query) ?? Infinity);
+    const result = await invoicing.markOpenReports(company.id, { ...query, maxEntryId });
     return reply.redirectTo(query.returnTo, buildMarkedFlash(result, query.returnTo));
   });
 

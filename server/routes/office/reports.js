@@ -16,11 +16,13 @@ export default async function reportRoutes(app) {
     const { after, before, ...filter } = omitBlankValues(request.query);
     // Read before the list, so that the export and "mark all" include no report that this page did not count.
     const maxEntryId = await reportIndex.getMaxEntryId(companyId);
-    const [technicianData, page, exactMatch, customer] = await Promise.all([
+    const afterEntryId = request.getExportedMaxEntryId(filter);
+    const [technicianData, page, exactMatch, customer, totalsAfterExport] = await Promise.all([
       loadTechnicians(request),
       reportSearch.getPage(companyId, filter, { after, before }),
       filter.q && reportSearch.findByNumber(companyId, filter.q),
       filter.customer && customers.findByReport(companyId, filter.customer),
+      afterEntryId && reportSearch.getTotals(companyId, { ...filter, afterEntryId }),
     ]);
     // A later page becomes empty when its last reports stop matching, for example after invoicing them.
     if ((after || before) && page.rows.length === 0) return reply.redirectTo(buildUrl('/office/reports', filter));
@@ -35,6 +37,7 @@ export default async function reportRoutes(app) {
       exactMatch,
       customer,
       errors,
+      unexportedCount: totalsAfterExport?.openCount,
       dateRanges: getDateRanges(request.company.timeZone),
     });
   });

@@ -1,12 +1,5 @@
 import { updateStates } from './reportIndex/derivedColumns.js';
-
-// A report that was open at $maxEntryId: it is still open, or its first replacement was indexed after that.
-const WAS_OPEN = `(state = 'open' OR state = 'replaced'
-  AND visit_id IN (
-    SELECT visit_id FROM report_index WHERE company_id = $companyId AND entry_id > $maxEntryId AND state = 'open')
-  AND NOT EXISTS (
-    SELECT FROM report_index AS newer WHERE newer.company_id = $companyId AND newer.visit_id = report_index.visit_id
-      AND newer.revision > report_index.revision AND newer.entry_id <= $maxEntryId))`;
+import { buildStatePredicate } from './reportSearch/filter.js';
 
 // Setting the usual outcome in the same statement leaves `updateStates` few rows to write a second time.
 const PROVISIONAL_STATE = `
@@ -40,10 +33,8 @@ export function createInvoicing({ reportIndex, reportFilter }) {
 
     /** Marks the open reports that match `filter`. A `changed` report needs a review, so it is never included. */
     async markOpenReports(companyId, filter) {
-      // WAS_OPEN replaces the predicate for `invoicing=open`, which would test the current state.
-      const invoicing = filter.invoicing === 'open' ? null : filter.invoicing;
-      const { sql, bind } = await reportFilter.buildWhereClause(companyId, { ...filter, invoicing });
-      return markWhere(companyId, { sql: `${sql} AND ${WAS_OPEN}`, bind });
+      const { sql, bind } = await reportFilter.buildWhereClause(companyId, filter);
+      return markWhere(companyId, { sql: `${sql} AND ${buildStatePredicate(filter, "= 'open'")}`, bind });
     },
 
     unmarkReports: (companyId, ids) =>

@@ -1,5 +1,6 @@
 import { buildPage, PAGE_SIZE } from '../pagination.js';
 import { hashReportNumber } from '../reportIndex/entries.js';
+import { buildStatePredicate } from './filter.js';
 
 const EXPORT_BATCH_SIZE = 200;
 
@@ -62,7 +63,7 @@ export function createReportSearch({ database, reportFilter: { buildWhereClause 
     /** Yields every matching report with its document, oldest first, holding one batch in memory. */
     async *streamReports(companyId, filter, { includeReplaced } = {}) {
       const where = await buildWhereClause(companyId, filter);
-      if (!includeReplaced) where.sql += ` AND state <> 'replaced'`;
+      if (!includeReplaced) where.sql += ` AND ${buildStatePredicate(filter, "<> 'replaced'")}`;
 
       let cursor;
       do {

@@ -5,6 +5,7 @@ import {
   addTechnician,
   assignTask,
   createCompany,
+  decodeQrCode,
   downloadFile,
   issueNewCode,
   openSection,
@@ -60,4 +61,13 @@ test('office setup: a new code revokes the old one', async ({ page, server }) =>
 
   expect((await fetchTasks(server, oldCode)).status).toBe(401);
   expect((await fetchTasks(server, newCode)).status).toBe(200);
+});
+
+test('office setup: the downloaded code is the displayed one', async ({ page, server }) => {
+  await createCompany(page, server.url, COMPANY);
+  const { code } = await addTechnician(page, 'Μαρία Παραδείγματος');
+
+  const { content } = await downloadFile(page, 'Download the code');
+
+  expect(await decodeQrCode(content)).toEqual(code);
 });

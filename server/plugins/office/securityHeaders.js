@@ -4,7 +4,7 @@ import fastifyPlugin from 'fastify-plugin';
 const SELF = ["'self'"];
 const NONE = ["'none'"];
 
-/** The CSP allows only same-origin resources, plus data: images for QR codes, which the server does not store. */
+/** The CSP allows only same-origin resources, plus data: images for Bootstrap's controls and an unsaved logo. */
 export default fastifyPlugin(async (app) => {
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -4,6 +4,8 @@ import contentDisposition from 'content-disposition';
 const MIME_TYPES = {
   '.pdf': 'application/pdf',
   '.jpg': 'image/jpeg',
+  '.png': 'image/png',
+  '.txt': 'text/plain; charset=utf-8',
   '.xlsx': 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   '.zip': 'application/zip',
 };

@@ -22,11 +22,15 @@ export async function signIn(page, serverUrl, officeKey) {
   await expect(page.getByRole('heading', { level: 1, name: 'Overview' })).toBeVisible();
 }
 
+export async function decodeQrCode(image) {
+  const [barcode] = await readBarcodes(image, { formats: ['QRCode'] });
+  return JSON.parse(barcode.text);
+}
+
 /** Takes a screenshot of the displayed QR code. Resolves to `{ image, code }`: the PNG and its decoded payload. */
 export async function readQrCode(page) {
   const image = await page.getByRole('img', { name: /^QR code for/ }).screenshot();
-  const [barcode] = await readBarcodes(image, { formats: ['QRCode'] });
-  return { image, code: JSON.parse(barcode.text) };
+  return { image, code: await decodeQrCode(image) };
 }
 
 /** Creates a company and leaves `page` signed in on its overview. Resolves to `{ officeKey, image, code }`. */
@@ -79,10 +83,10 @@ export async function assignTask(page, task) {
   await expect(page.getByRole('status')).toContainText('was created');
 }
 
-/** Clicks a download link. Resolves to `{ fileName, content }`. */
-export async function downloadFile(page, linkName) {
+/** Clicks a download link or button. Resolves to `{ fileName, content }`. */
+export async function downloadFile(page, name) {
   const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('link', { name: linkName }).click();
+  await page.getByRole('link', { name }).or(page.getByRole('button', { name })).click();
   const download = await downloadEvent;
   return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
 }

@@ -16,7 +16,23 @@ const fetchLogo = ({ company }) => fetch(`${server.url}/companies/${company.id}/
 test('creating a company shows its office key and first QR code', async () => {
   const { html } = await submitCompany({ logo: Buffer.alloc(0) });
   assert.match(html.querySelector('#office-key').textContent, /^[\w-]{43}$/);
-  assert.match(html.querySelector('.setup-code').getAttribute('src'), /^data:image\/png/);
+  assert.ok(html.querySelector('.setup-code svg'));
+});
+
+test('the page with the key and the QR code has no data: URL or query string', async () => {
+  const { html } = await submitCompany();
+  const urls = ['href', 'src', 'action'].flatMap((name) =>
+    html.querySelectorAll(`[${name}]`).map((element) => element.getAttribute(name)),
+  );
+  assert.ok(urls.length > 0);
+  for (const url of urls) assert.match(url, /^[/#][a-z\d/.-]*$/);
+});
+
+test('the key is downloaded as an attachment', async () => {
+  const office = await createTestOffice(server);
+  const { headers, text } = await office.postForm('/office/credentials/key', { officeKey: office.officeKey });
+  assert.equal(headers.get('content-disposition'), 'attachment; filename="Fieldslip office key.txt"');
+  assert.equal(text, office.officeKey);
 });
 
 const INVALID_VALUES = [

@@ -12,7 +12,7 @@ const removeFirstTechnician = (office) => office.postForm(`/office/technicians/$
 test('a new technician gets a code with their own prefix', async () => {
   const office = await createTestOffice(server);
   const { text } = await office.postForm('/office/technicians', { fullName: 'Μαρία' });
-  assert.match(text, /Setup code for Μαρία.*B1-1, B1-2/);
+  assert.match(text, /Setup code for Μαρία.*start with\s*B1-\s/);
 });
 
 test('a technician over the limit is refused beside the field', async () => {
@@ -63,6 +63,6 @@ test('removing a technician keeps their reports', async () => {
 test('a new code restores a removed technician with a new prefix', async () => {
   const office = await createTestOffice(server);
   await removeFirstTechnician(office);
-  assert.match((await office.postForm(`/office/technicians/${office.technician.id}/code`)).text, /A2-1/);
+  assert.match((await office.postForm(`/office/technicians/${office.technician.id}/code`)).text, /start with\s*A2-\s/);
   assert.doesNotMatch((await office.getPage('/office/technicians')).text, /Removed technicians/);
 });

@@ -18,13 +18,14 @@
   gap: 24px 40px;
 }
 
-.setup > div {
+.setup > .stack {
   flex: 1 1 20rem;
 }
 
 .setup-code {
   width: min(100%, 30rem);
   aspect-ratio: 1;
+  overflow: hidden;
   border: 1px solid var(--divider);
   border-radius: 8px;
 }

@@ -16,6 +16,7 @@ export default (sequelize) =>
       signedAt: DataTypes.DATE,
       receivedAt: DataTypes.DATE,
       invoicedAt: DataTypes.DATE,
+      // The document's value, or false once the office has dismissed the follow-up.
       needsAnotherVisit: DataTypes.BOOLEAN,
       // True if needsAnotherVisit is set and this is the latest visit of its case.
       needsFollowUp: DataTypes.BOOLEAN,

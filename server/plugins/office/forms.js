@@ -3,6 +3,7 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import fastifyPlugin from 'fastify-plugin';
 import { ValidationError } from 'yup';
+import { MAX_ENCODED_LOGO_BYTES, toRetainedValues } from '../../forms/fileFields.js';
 import { MEGABYTE } from '../../limits.js';
 import { limitBodySize } from '../limitBodySize.js';
 
@@ -20,7 +21,7 @@ export default fastifyPlugin(async (app) => {
     attachFieldsToBody: 'keyValues',
     // An oversized file is truncated to one byte over the limit, and its field's validation rejects it.
     throwFileSizeLimit: false,
-    limits: { files: 1, fields: 12, fieldSize: 16384, fileSize: app.config.limits.logoBytes + 1 },
+    limits: { files: 1, fields: 12, fieldSize: MAX_ENCODED_LOGO_BYTES, fileSize: app.config.limits.logoBytes + 1 },
   });
   await app.register(csrfProtection, { cookieOpts: { ...app.cookieOptions, signed: true }, logLevel: 'info' });
 
@@ -45,7 +46,8 @@ export default fastifyPlugin(async (app) => {
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
       const errors = Object.fromEntries(error.inner.map(({ path, message }) => [path, `validation.${message}`]));
-      return this.code(400).renderPage(view, { ...viewData, values: this.request.body, errors });
+      const values = await toRetainedValues(this.request.body);
+      return this.code(400).renderPage(view, { ...viewData, values, errors });
     }
   });
 });

@@ -21,7 +21,7 @@ export default fastifyPlugin(async (app) => {
   });
 
   app.decorateReply('renderPage', function (view, data) {
-    const { company, method, pageLanguage, session, t, url } = this.request;
+    const { company, method, pageLanguage, recoveredValues, session, t, url } = this.request;
     return this.type('text/html; charset=utf-8').viewAsync(view, {
       ...createViewHelpers(pageLanguage, company?.timeZone),
       t,
@@ -30,10 +30,12 @@ export default fastifyPlugin(async (app) => {
       now: new Date(),
       currentUrl: method === 'GET' ? url : '/',
       csrfToken: this.generateCsrf(),
+      signedCompanyId: company && app.signCookie(company.id),
       flash: consumeFlash(session),
       values: {},
       errors: {},
       ...data,
+      ...(recoveredValues && { values: recoveredValues }),
     });
   });
 

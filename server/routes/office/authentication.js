@@ -1,3 +1,4 @@
+import { MAX_ENCODED_LOGO_BYTES } from '../../forms/fileFields.js';
 import { LOCAL_URL, NO_INPUT, objectSchema, STRING } from './schemas.js';
 
 export default async function authenticationRoutes(app) {
@@ -8,19 +9,23 @@ export default async function authenticationRoutes(app) {
   app.post(
     '/sign-in',
     {
-      schema: { body: objectSchema({ officeKey: STRING, returnTo: LOCAL_URL }, ['officeKey']) },
+      schema: { body: objectSchema({ officeKey: STRING, returnTo: LOCAL_URL, pendingForm: STRING }, ['officeKey']) },
+      // A pending form may contain a logo.
+      bodyLimit: 2 * MAX_ENCODED_LOGO_BYTES,
       config: { rateLimit: app.config.limits.rates.signIn },
     },
     async (request, reply) => {
-      const { officeKey, returnTo } = request.body;
+      const { officeKey, returnTo = '/office', pendingForm } = request.body;
+      const renderKeyError = (key) =>
+        reply.code(401).renderPage('signIn', { values: { returnTo, pendingForm }, errors: { officeKey: key } });
+
       const company = await app.services.companies.findByOfficeKey(officeKey);
-      if (!company) {
-        return reply
-          .code(401)
-          .renderPage('signIn', { values: { returnTo }, errors: { officeKey: 'signIn.unknownKey' } });
+      if (!company) return renderKeyError('signIn.unknownKey');
+      if (pendingForm && app.getPendingFormCompanyId(pendingForm) !== company.id) {
+        return renderKeyError('signIn.otherCompany');
       }
       await reply.startSession(company);
-      return reply.redirectTo(returnTo ?? '/office');
+      return pendingForm ? reply.redirectToPendingForm(returnTo, pendingForm) : reply.redirectTo(returnTo);
     },
   );
 

@@ -1,8 +1,9 @@
+import { getSubmittedLogo } from '../../forms/fileFields.js';
 import { TIME_ZONES } from '../../services/companies.js';
-import { getUploadedFile } from './requestHelpers.js';
-import { COMPANY_FIELDS, NO_INPUT, objectSchema, STRING } from './schemas.js';
+import { RECOVERABLE } from './requestHelpers.js';
+import { COMPANY_FIELDS, NO_INPUT, objectSchema } from './schemas.js';
 
-const body = objectSchema({ ...COMPANY_FIELDS, removeLogo: STRING });
+const body = objectSchema(COMPANY_FIELDS);
 
 export default async function companyRoutes(app) {
   const { companies, erasurePlans } = app.services;
@@ -12,9 +13,9 @@ export default async function companyRoutes(app) {
     reply.renderPage('company/details', { ...(await loadViewData(company)), values: company }),
   );
 
-  app.post('/company', { schema: { body } }, async (request, reply) =>
+  app.post('/company', { schema: { body }, config: RECOVERABLE }, async (request, reply) =>
     reply.handleForm('company/details', await loadViewData(request.company), async () => {
-      const logo = getUploadedFile(request.body.logo) ?? (request.body.removeLogo ? null : undefined);
+      const logo = getSubmittedLogo(request.body);
       await companies.update(request.company.id, { ...request.body, logo });
       return reply.redirectTo('/office/company', { key: 'company.saved' });
     }),

@@ -3,18 +3,20 @@ import backgroundIndexing from '../../plugins/office/backgroundIndexing.js';
 import cookies from '../../plugins/office/cookies.js';
 import errorPages from '../../plugins/office/errorPages.js';
 import exportSnapshots from '../../plugins/office/exportSnapshots.js';
+import formRecovery from '../../plugins/office/formRecovery.js';
 import forms from '../../plugins/office/forms.js';
 import language from '../../plugins/office/language.js';
 import oneTimeCredentials from '../../plugins/office/oneTimeCredentials.js';
+import requireSession from '../../plugins/office/requireSession.js';
 import securityHeaders from '../../plugins/office/securityHeaders.js';
 import sessions from '../../plugins/office/sessions.js';
-import { buildUrl } from '../../plugins/office/urls.js';
 import views from '../../plugins/office/views.js';
 import authenticationRoutes from './authentication.js';
 import companyRoutes from './company.js';
 import credentialsRoutes from './credentials.js';
 import erasureRoutes from './erasure.js';
 import exportRoutes from './exports.js';
+import followUpRoutes from './followUps.js';
 import invoicingRoutes from './invoicing.js';
 import overviewRoutes from './overview.js';
 import reportFileRoutes from './reportFiles.js';
@@ -36,6 +38,7 @@ async function indexedRoutes(app) {
     overviewRoutes,
     reportRoutes,
     exportRoutes,
+    followUpRoutes,
     invoicingRoutes,
     erasureRoutes,
     companyRoutes,
@@ -43,15 +46,13 @@ async function indexedRoutes(app) {
 }
 
 async function authenticatedRoutes(app) {
-  app.addHook('onRequest', async ({ company, method, url }, reply) => {
-    if (!company) return reply.redirectTo(buildUrl('/sign-in', { returnTo: method === 'GET' ? url : null }));
-  });
+  await app.register(requireSession);
   await registerPlugins(app, [credentialsRoutes, technicianRoutes, taskRoutes, taskImportRoutes, reportFileRoutes]);
   await app.register(indexedRoutes);
 }
 
 async function pageRoutes(app) {
-  await registerPlugins(app, [cookies, language, views, sessions, forms, oneTimeCredentials, errorPages]);
+  await registerPlugins(app, [cookies, language, views, sessions, forms, formRecovery, oneTimeCredentials, errorPages]);
   await registerPlugins(app, [welcomeRoutes, authenticationRoutes]);
   await app.register(authenticatedRoutes, { prefix: '/office' });
 }

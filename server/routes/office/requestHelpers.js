@@ -6,8 +6,8 @@ export function requireFound(record) {
   return record;
 }
 
-/** Returns undefined for the empty file that a browser submits when none is selected. */
-export const getUploadedFile = (field) => (Buffer.isBuffer(field) && field.length > 0 ? field : undefined);
+/** The route config of a form whose values are preserved when its session has ended. */
+export const RECOVERABLE = { isRecoverable: true };
 
 /** The company's technicians, including removed ones, and their names by id. */
 export async function loadTechnicians({ server, company }) {

@@ -29,9 +29,13 @@ export const cursorProperties = (pattern) => ({ after: { ...STRING, pattern }, b
 
 export const NO_INPUT = { querystring: objectSchema({}) };
 export const ID_PARAM = { params: objectSchema({ id: UUID }) };
+export const FOLLOW_UP_SCHEMA = {
+  ...ID_PARAM,
+  querystring: objectSchema({ returnTo: { ...LOCAL_URL, default: '/office' } }),
+};
 
 export const COMPANY_FIELDS = {
-  ...stringProperties('name', 'vatNumber', 'address', 'phone', 'email', 'timeZone'),
+  ...stringProperties('name', 'vatNumber', 'address', 'phone', 'email', 'timeZone', 'encodedLogo', 'removeLogo'),
   logo: FILE,
 };
 

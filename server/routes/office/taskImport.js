@@ -1,7 +1,7 @@
+import { getUploadedFile } from '../../forms/fileFields.js';
 import { TableError } from '../../services/tables/TableError.js';
 import { taskTemplate } from '../../services/taskImport/template.js';
 import { sendFile } from './downloads.js';
-import { getUploadedFile } from './requestHelpers.js';
 import { FILE, NO_INPUT, objectSchema, STRING } from './schemas.js';
 
 function groupRows(rows) {

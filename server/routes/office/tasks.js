@@ -2,11 +2,11 @@ import { formatClock, formatDayAndClock } from '@fieldslip/rules';
 import { taskFields } from '../../forms/taskForm.js';
 import { getCustomerFields, getDefaultDueTime } from '../../services/office/tasks.js';
 import { timestampIn } from '../../services/zonedTimes.js';
-import { loadReport, loadTechnicians, requireFound } from './requestHelpers.js';
+import { loadReport, loadTechnicians, RECOVERABLE, requireFound } from './requestHelpers.js';
 import {
   cursorProperties,
+  FOLLOW_UP_SCHEMA,
   ID_PARAM,
-  LOCAL_URL,
   NO_INPUT,
   objectSchema,
   optionalEnum,
@@ -24,7 +24,6 @@ const querystring = objectSchema({
   technician: { anyOf: [optionalEnum(['anyone']), UUID] },
   ...cursorProperties('^\\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'),
 });
-const FOLLOW_UP_SCHEMA = { ...ID_PARAM, querystring: objectSchema({ returnTo: { ...LOCAL_URL, default: '/office' } }) };
 
 function toFormValues(task, timeZone) {
   const localDueAt = timestampIn(task.dueAt ?? getDefaultDueTime(timeZone), timeZone);
@@ -36,6 +35,12 @@ const buildCreatedFlash = (task, timeZone) => ({
   values: { name: task.customerName, due: formatDayAndClock(timestampIn(task.dueAt, timeZone)) },
   link: { key: 'tasks.edit', url: `${LIST_URL}/${task.id}` },
 });
+
+/** The task was closed while it was being edited. The form for a new task preserves the submitted `values`. */
+async function renderEditConflict(reply, values) {
+  const technicianData = await loadTechnicians(reply.request);
+  return reply.code(409).renderPage('tasks/form', { ...technicianData, values, flash: EDIT_CONFLICT_FLASH });
+}
 
 export default async function taskRoutes(app) {
   const { tasks } = app.services;
@@ -63,7 +68,7 @@ export default async function taskRoutes(app) {
     return reply.redirectTo(request.query.returnTo, buildCreatedFlash(task, request.company.timeZone));
   });
 
-  app.post('/tasks/new', { schema: { body } }, async (request, reply) =>
+  app.post('/tasks/new', { schema: { body }, config: RECOVERABLE }, async (request, reply) =>
     reply.handleForm('tasks/form', await loadTechnicians(request), async () => {
       const task = await tasks.createTask(request.company, request.body);
       return reply.redirectTo(LIST_URL, buildCreatedFlash(task, request.company.timeZone));
@@ -72,20 +77,19 @@ export default async function taskRoutes(app) {
 
   app.get('/tasks/:id', { schema: ID_PARAM }, async (request, reply) => {
     const task = await loadTask(request);
+    if (task.status !== 'open' && request.recoveredValues) return renderEditConflict(reply, request.recoveredValues);
     const view = task.status === 'open' ? 'tasks/form' : 'tasks/closed';
     const values = toFormValues(task, request.company.timeZone);
     return reply.renderPage(view, { ...(await loadTechnicians(request)), task, values });
   });
 
-  app.post('/tasks/:id', { schema: { ...ID_PARAM, body } }, async (request, reply) => {
+  app.post('/tasks/:id', { schema: { ...ID_PARAM, body }, config: RECOVERABLE }, async (request, reply) => {
     const task = await loadTask(request);
     const technicianData = await loadTechnicians(request);
     return reply.handleForm('tasks/form', { ...technicianData, task }, async () => {
       const isUpdated = await tasks.updateTask(request.company, task.id, request.body);
       if (isUpdated) return reply.redirectTo(LIST_URL, { key: 'tasks.saved' });
-      // The task was closed concurrently. The form for a new task preserves the submitted values.
-      const viewData = { ...technicianData, values: request.body, flash: EDIT_CONFLICT_FLASH };
-      return reply.code(409).renderPage('tasks/form', viewData);
+      return renderEditConflict(reply, request.body);
     });
   });
 

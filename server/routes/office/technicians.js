@@ -1,4 +1,4 @@
-import { loadTechnicians, requireFound } from './requestHelpers.js';
+import { loadTechnicians, RECOVERABLE, requireFound } from './requestHelpers.js';
 import { ID_PARAM, NO_INPUT, objectSchema, STRING } from './schemas.js';
 
 const LIST_URL = '/office/technicians';
@@ -19,7 +19,7 @@ export default async function technicianRoutes(app) {
     reply.renderPage('technicians/list', await loadListData(request)),
   );
 
-  app.post('/technicians', { schema: { body } }, async (request, reply) =>
+  app.post('/technicians', { schema: { body }, config: RECOVERABLE }, async (request, reply) =>
     reply.handleForm('technicians/list', await loadListData(request), async () =>
       reply.redirectToCredentials(await technicians.add(request.company.id, request.body)),
     ),
@@ -30,7 +30,7 @@ export default async function technicianRoutes(app) {
     return reply.renderPage('technicians/rename', { technician, values: technician });
   });
 
-  app.post('/technicians/:id', { schema: { ...ID_PARAM, body } }, async (request, reply) =>
+  app.post('/technicians/:id', { schema: { ...ID_PARAM, body }, config: RECOVERABLE }, async (request, reply) =>
     reply.handleForm('technicians/rename', { technician: await loadTechnician(request) }, async () => {
       await technicians.rename(request.company.id, request.params.id, request.body);
       return reply.redirectTo(LIST_URL, { key: 'technicians.renamed' });

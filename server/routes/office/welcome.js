@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@fieldslip/rules';
-import { getUploadedFile } from './requestHelpers.js';
+import { getSubmittedLogo } from '../../forms/fileFields.js';
 import { COMPANY_FIELDS, LOCAL_URL, objectSchema, STRING } from './schemas.js';
 
 const LANGUAGE_COOKIE_MAX_AGE_SECONDS = 365 * 24 * 60 * 60;
@@ -22,7 +22,7 @@ export default async function welcomeRoutes(app) {
     },
     (request, reply) =>
       reply.handleForm('welcome', {}, async () => {
-        const logo = getUploadedFile(request.body.logo);
+        const logo = getSubmittedLogo(request.body);
         const { company, ...credentials } = await app.services.companies.create({ ...request.body, logo });
         await reply.startSession(company);
         return reply.redirectToCredentials(credentials);

@@ -84,6 +84,29 @@ test('"Remove the logo" deletes it', async () => {
   assert.equal((await fetchLogo(office)).status, 404);
 });
 
-test('a form that comes back asks for its logo again', async () => {
-  assert.match((await submitCompany({ name: '', logo: await sampleLogo() })).text, /Choose the logo again/);
+/** Submits the details with a logo and a blank name. Resolves to the logo in the returned form. */
+async function getRetainedLogo(office) {
+  return getFieldValue(await office.postForm('/office/company', { name: '', logo: await sampleLogo() }), 'encodedLogo');
+}
+
+test('a logo is saved once another field’s error is corrected', async () => {
+  const office = await createTestOffice(server);
+  await office.postForm('/office/company', { name: 'A', encodedLogo: await getRetainedLogo(office) });
+  assert.equal((await fetchLogo(office)).status, 200);
+});
+
+test('a new company gets its logo once another field’s error is corrected', async () => {
+  const encodedLogo = getFieldValue(await submitCompany({ name: '', logo: await sampleLogo() }), 'encodedLogo');
+  const page = await submitCompany({ encodedLogo, logo: Buffer.alloc(0) });
+  assert.match(JSON.parse(Buffer.from(getFieldValue(page, 'encodedCode'), 'base64url')).logoUrl, /\/logo$/);
+});
+
+test('"Remove the logo" discards a retained logo', async () => {
+  const office = await createTestOffice(server);
+  await office.postForm('/office/company', { name: 'A', encodedLogo: await getRetainedLogo(office), removeLogo: 'on' });
+  assert.equal((await fetchLogo(office)).status, 404);
+});
+
+test('an invalid logo is reported together with another field’s error', async () => {
+  assert.match((await submitCompany({ name: '', logo: Buffer.from('text') })).text, /can’t be used as a logo/);
 });

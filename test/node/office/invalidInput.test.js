@@ -18,7 +18,7 @@ const anyFormValue = fc.oneof(anyText, fc.array(anyText, { maxLength: 2 }), anyT
 const RUN_OPTIONS = { seed: 1, numRuns: 40 };
 
 const FORMS = {
-  '/office/company': { name: 'A', vatNumber: '', email: '', timeZone: 'UTC', logo: '' },
+  '/office/company': { name: 'A', vatNumber: '', email: '', timeZone: 'UTC', logo: '', encodedLogo: '' },
   '/office/tasks/new': { ...TASK_FORM, technicianId: '', workType: '', vatNumber: '', notes: '' },
   '/office/technicians': { fullName: 'A' },
   '/office/invoicing/mark': { ids: '' },

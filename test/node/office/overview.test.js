@@ -97,3 +97,28 @@ test('a case needs no follow-up if its latest visit needs none, whichever arrive
   await office.uploadReport({ case: latestVisit.case, needsAnotherVisit: true });
   assert.deepEqual(await listFollowUps(office), []);
 });
+
+const dismissFollowUp = (office, { id }) => office.postForm(`/office/reports/${id}/dismiss-follow-up`);
+
+test('a dismissed follow-up is no longer listed', async () => {
+  const office = await createTestOffice(server);
+  await dismissFollowUp(office, await office.uploadReport({ needsAnotherVisit: true }));
+  assert.deepEqual(await listFollowUps(office), []);
+});
+
+test('undoing a dismissal lists the follow-up again', async () => {
+  const office = await createTestOffice(server);
+  const document = await office.uploadReport({ needsAnotherVisit: true });
+  await office.postForm(
+    getFormAction(await dismissFollowUp(office, document), `/office/reports/${document.id}/restore`),
+  );
+  assert.deepEqual(await listFollowUps(office), ['A1-1']);
+});
+
+test('a dismissed case is listed again if a later visit needs another', async () => {
+  const office = await createTestOffice(server);
+  const document = await office.uploadReport({ needsAnotherVisit: true });
+  await dismissFollowUp(office, document);
+  await office.uploadReport({ sequence: 2, case: document.case, needsAnotherVisit: true, ...NEXT_DAY });
+  assert.deepEqual(await listFollowUps(office), ['A1-2']);
+});

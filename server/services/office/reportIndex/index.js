@@ -27,6 +27,10 @@ const RECORD_ERASED_INVOICED_VISITS = `
     WHERE company_id = $companyId AND id = ANY($reportIds) AND invoiced_at IS NOT NULL
   ON CONFLICT DO NOTHING`;
 
+const SET_NEEDS_ANOTHER_VISIT = `
+  UPDATE report_index SET needs_another_visit = $needsAnotherVisit WHERE company_id = $companyId AND id = $id
+  RETURNING case_id AS "caseId"`;
+
 const addSequences = (query, reports) =>
   query(ADD_SEQUENCES, {
     prefixes: reports.map(({ document }) => document.prefix),
@@ -90,6 +94,13 @@ export function createReportIndex({ database }) {
       }
       return hasPending;
     },
+
+    /** Overrides the flag in the report's index entry. The signed document keeps its own value. */
+    setNeedsAnotherVisit: (companyId, id, needsAnotherVisit) =>
+      runLocked(companyId, async ({ query }) => {
+        const entries = await query(SET_NEEDS_ANOTHER_VISIT, { id, needsAnotherVisit });
+        await updateFollowUpFlags(query, entries);
+      }),
 
     /** Call it within the `transaction` that erases the reports. */
     async removeEntries(companyId, reportIds, transaction) {

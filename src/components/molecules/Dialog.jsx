@@ -6,12 +6,13 @@ import { spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
 import Card from '../atoms/Card.jsx';
 
-/** A dialog that stays above the keyboard. `title` and children scroll; `actions` stay fixed below them. */
+/** A dialog that stays above the keyboard. `title` and children scroll unless `scroll` is false; `actions` are fixed. */
 export default function Dialog({
   visible = true,
   title,
   actions,
   edgeToEdge = false,
+  scroll = true,
   maxWidth = 420,
   onDismiss,
   children,
@@ -19,6 +20,15 @@ export default function Dialog({
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   if (!visible) return null;
+
+  const content = (
+    <>
+      <Text role="heading" aria-level={2} variant="titleLarge" style={styles.inset}>
+        {title}
+      </Text>
+      <View style={[layout.stack, !edgeToEdge && styles.inset]}>{children}</View>
+    </>
+  );
   return (
     <Portal>
       <Modal
@@ -29,16 +39,17 @@ export default function Dialog({
         contentContainerStyle={[styles.frame, { maxWidth }]}
       >
         <Card role="dialog" aria-modal aria-label={title} style={[layout.shrink, styles.card]}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={layout.stack}
-          >
-            <Text role="heading" aria-level={2} variant="titleLarge" style={styles.inset}>
-              {title}
-            </Text>
-            <View style={[layout.stack, !edgeToEdge && styles.inset]}>{children}</View>
-          </ScrollView>
+          {scroll ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={layout.stack}
+            >
+              {content}
+            </ScrollView>
+          ) : (
+            content
+          )}
           {actions && <View style={[styles.actions, styles.inset]}>{actions}</View>}
         </Card>
       </Modal>

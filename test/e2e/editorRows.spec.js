@@ -55,6 +55,28 @@ test('rows: a long list opens collapsed, and a tap expands one row for editing',
   await expect.poll(async () => (await editor.storedForm()).parts[6].quantity).toBe('9');
 });
 
+test('rows: adding a sixth row collapses the first, and the new row has the focus in view', async ({ editor }) => {
+  await editor.reopenWithParts(createParts(5));
+
+  const newRow = await editor.addRow('parts');
+
+  await expect(editor.row('parts', 1).getByRole('button', { name: 'Copper fitting 1' })).toBeVisible();
+  await expect(editor.field('description', newRow)).toBeFocused();
+  await expect(editor.field('description', newRow)).toBeInViewport();
+});
+
+test('rows: a row with an error stays expanded when a sixth row is added', async ({ editor }) => {
+  await editor.reopenWithParts(createParts(5));
+  const firstRow = editor.row('parts', 1);
+  await editor.field('quantity', firstRow).fill('0');
+  await editor.field('quantity', firstRow).blur();
+  await firstRow.getByRole('alert').waitFor();
+
+  await editor.addRow('parts', { description: 'Oil' });
+
+  await expect(editor.field('quantity', firstRow)).toHaveValue('0');
+});
+
 test('rows: Finalize expands a collapsed row that has an error and scrolls to it', async ({ editor }) => {
   await editor.fillIn();
   await editor.field('technicianName').blur();

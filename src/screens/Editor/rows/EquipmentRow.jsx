@@ -41,8 +41,6 @@ function HistoryLink({ id }) {
   );
 }
 
-const getSummary = ({ model, serial }) => ({ title: model, detail: serial });
-
 function EquipmentRow({ id, index }) {
   const { t } = useTranslation();
   const getFieldProps = (name) => ({ path: `equipment[${index}].${name}`, label: t(`editor.equipment.${name}`) });
@@ -53,7 +51,6 @@ function EquipmentRow({ id, index }) {
       list="equipment"
       id={id}
       index={index}
-      getSummary={getSummary}
       firstField={<FormField {...model} autoCorrect={false} next={serial.path} />}
     >
       <WhileTyping path={model.path}>

@@ -31,8 +31,6 @@ function PartSuggestions({ id, path }) {
   );
 }
 
-const getSummary = ({ description, code, quantity }) => ({ title: description, detail: code, quantity });
-
 function PartRow({ id, index }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -41,13 +39,7 @@ function PartRow({ id, index }) {
   const quantityError = useErrorText(quantity.path);
 
   return (
-    <RowFrame
-      list="parts"
-      id={id}
-      index={index}
-      getSummary={getSummary}
-      firstField={<FormField {...description} next={code.path} />}
-    >
+    <RowFrame list="parts" id={id} index={index} firstField={<FormField {...description} next={code.path} />}>
       <WhileTyping path={description.path}>
         <PartSuggestions id={id} path={description.path} />
       </WhileTyping>

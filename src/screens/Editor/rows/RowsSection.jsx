@@ -5,15 +5,18 @@ import { useShallow } from 'zustand/react/shallow';
 import Button from '../../../components/atoms/Button.jsx';
 import QuietText from '../../../components/atoms/QuietText.jsx';
 import { useForm, useFormSlice, useIsLocked } from '../../../hooks/editor/formContext.js';
+import useExpandedRows from '../../../hooks/editor/useExpandedRows.js';
 import useRows from '../../../hooks/editor/useRows.js';
 import FormSection from '../FormSection.jsx';
+import CollapsibleRow from './CollapsibleRow.jsx';
 
-/** A list of the form, drawn by `Row`. A new row starts as `blankRow`, with the focus in its first field. */
-export default function RowsSection({ list, icon, Row, blankRow, children }) {
+/** A list of the form, rendered by `Row`. A new row starts as `blankRow`, with the focus in its first field. */
+export default function RowsSection({ list, icon, Row, getSummary, blankRow, children }) {
   const { t } = useTranslation();
   const { anchors } = useForm();
   const rows = useRows(list);
   const ids = useFormSlice(useShallow(({ values }) => values[list].map(({ id }) => id)));
+  const { expandedIds, expandRows } = useExpandedRows(list, ids);
   const isLocked = useIsLocked();
   const [added, setAdded] = useState(null);
 
@@ -21,16 +24,16 @@ export default function RowsSection({ list, icon, Row, blankRow, children }) {
     if (added) anchors.focus(added.path);
   }, [added, anchors]);
 
-  function add() {
+  function addRow() {
     rows.add(blankRow);
     setAdded({ path: `${list}[${ids.length}].${Object.keys(blankRow)[0]}` });
   }
 
-  const adding =
+  const addControls =
     ids.length < LIMITS.rows ? (
       <>
         {children}
-        <Button kind="outlined" icon="plus" onPress={add}>
+        <Button kind="outlined" icon="plus" onPress={addRow}>
           {t(`editor.${list}.add`)}
         </Button>
       </>
@@ -41,9 +44,18 @@ export default function RowsSection({ list, icon, Row, blankRow, children }) {
   return (
     <FormSection name={list} icon={icon} isEmpty={ids.length === 0}>
       {ids.map((id, index) => (
-        <Row key={id} id={id} index={index} />
+        <CollapsibleRow
+          key={id}
+          list={list}
+          id={id}
+          index={index}
+          Row={Row}
+          getSummary={getSummary}
+          isExpanded={expandedIds.includes(id)}
+          expandRows={expandRows}
+        />
       ))}
-      {!isLocked && adding}
+      {!isLocked && addControls}
     </FormSection>
   );
 }

@@ -2,10 +2,14 @@ import { editorOn } from './support/editor.js';
 import { BAKERY, COLD_ROOM, expect, getReportCard, openCustomer, test } from './support/history.js';
 import { sharePdf, signAndFinalize } from './support/signing.js';
 
-async function finalizeCorrection(phone, diagnosis) {
+async function startCorrection(phone, diagnosis) {
   await phone.getByRole('button', { name: 'Correct', exact: true }).click();
   await phone.getByRole('button', { name: 'Start the correction' }).click();
   await editorOn(phone).enter({ diagnosis });
+}
+
+async function finalizeCorrection(phone, diagnosis) {
+  await startCorrection(phone, diagnosis);
   await signAndFinalize(phone);
 }
 
@@ -43,6 +47,16 @@ test('correction: a continuation marked "Corrects" becomes a copy without signat
   await expect(editor.total).toContainText('2:30');
   await expect(editor.button('signatures.technician.title')).toBeVisible();
   await expect(editor.button('signatures.customer.title')).toBeVisible();
+});
+
+test('correction: switching "Corrects" off after one change asks for confirmation', async ({ phone }) => {
+  await getReportCard(phone, 'A1').click();
+  await startCorrection(phone, 'The compressor is seized');
+
+  await phone.getByRole('switch', { name: 'Corrects A1' }).click();
+
+  await expect(phone.getByText('Your corrections will be lost.')).toBeVisible();
+  expect(await editorOn(phone).storedForm()).toMatchObject({ diagnosis: 'The compressor is seized' });
 });
 
 test('correction: the PDF names the report that it replaces', async ({ phone }) => {

@@ -26,8 +26,8 @@ export function useFinalize() {
   const navigation = useNavigation();
   const { draftId } = useForm();
   return useFormStep(
-    async ({ signing }) => {
-      const { id } = await signing.finalize(draftId);
+    async ({ pdf, signing }) => {
+      const { id } = await signing.finalize(draftId, { onCommit: pdf.startPrinting });
       if (navigation.isFocused()) navigation.replace('Report', { reportId: id });
     },
     ({ values, draft }) => finalizeProblems(values, draft.signatures),

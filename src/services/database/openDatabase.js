@@ -35,24 +35,30 @@ export async function openDatabase(sqlite) {
   const listeners = createListeners();
   let connection = await connect(sqlite);
 
-  async function inTurn(work) {
-    let hasChanged = false;
-    const result = await queue.runExclusive(async () => {
+  const enqueue = (work, onChange) =>
+    queue.runExclusive(async () => {
       connection ??= await connect(sqlite);
-      return work(statementsOn(connection, () => (hasChanged = true)));
+      return work(statementsOn(connection, onChange));
     });
+
+  async function enqueueAndNotify(work) {
+    let hasChanged = false;
+    const result = await enqueue(work, () => (hasChanged = true));
     if (hasChanged) listeners.notify();
     return result;
   }
 
   return {
-    all: (sql, params) => inTurn((statements) => statements.all(sql, params)),
-    first: (sql, params) => inTurn((statements) => statements.first(sql, params)),
-    run: (sql, params) => inTurn((statements) => statements.run(sql, params)),
-    transaction: (work) => inTurn((tx) => inTransaction(connection, () => work(tx))),
+    all: (sql, params) => enqueueAndNotify((statements) => statements.all(sql, params)),
+    first: (sql, params) => enqueueAndNotify((statements) => statements.first(sql, params)),
+    run: (sql, params) => enqueueAndNotify((statements) => statements.run(sql, params)),
+    transaction: (work) => enqueueAndNotify((tx) => inTransaction(connection, () => work(tx))),
+
+    /** Like `run`, for a table that no subscriber reads. A notification repeats every live query and sync check. */
+    runWithoutNotifying: (sql, params) => enqueue((statements) => statements.run(sql, params)),
 
     /** Several reads with no write between them. */
-    snapshot: inTurn,
+    snapshot: enqueueAndNotify,
 
     /** Hears of each committed write that changed a row. */
     subscribe: listeners.subscribe,
@@ -61,11 +67,11 @@ export async function openDatabase(sqlite) {
      * Truncates the write-ahead log, which still contains deleted rows. It never rejects: the deletion is already
      * committed, and start-up repeats the checkpoint.
      */
-    purgeLog: () => inTurn(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => {}),
+    purgeLog: () => enqueueAndNotify(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => {}),
 
     /** Deletes the database's files. The next query finds an empty one. */
     destroy: () =>
-      inTurn(async () => {
+      enqueueAndNotify(async () => {
         await connection.closeAsync();
         connection = null;
         await sqlite.remove(DATABASE_NAME);

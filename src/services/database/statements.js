@@ -4,7 +4,7 @@ const bound = (params) => params.map((value) => (typeof value === 'boolean' ? Nu
 export function statementsOn(connection, onChange) {
   async function run(sql, params = []) {
     const { changes } = await connection.runAsync(sql, bound(params));
-    if (changes > 0) onChange();
+    if (changes > 0) onChange?.();
     return { changes };
   }
 

@@ -21,7 +21,7 @@ export default function createPdf(core) {
   const { files, printer, sharing } = device;
   const enqueuePrint = createPrintQueue(device);
   const kept = createKeptPdfs(core);
-  const pendingPaths = new Map();
+  const pendingJobs = new Map();
 
   const renderHtml = async ({ document, images }) =>
     renderReportHtml(document, await readPictures(files, images), { pageMargin: printer.cssPageMargin });
@@ -44,18 +44,25 @@ export default function createPdf(core) {
 
   const renderSignedHtml = async (reportId) => renderHtml(await getSignedReport(reportId));
 
-  const findOrPrint = async (reportId, getHtml) =>
-    (await kept.find(reportId)) ?? printHtml(await getHtml(), (uri) => kept.keep(reportId, uri));
+  const printAndStore = (reportId, html) => printHtml(html, (uri) => kept.storePdf(reportId, uri));
 
-  /** Resolves to the stored PDF's path, printing `getHtml()` if there is none. Concurrent callers share one print. */
+  const findOrPrint = async (reportId, getHtml) =>
+    (await kept.findPdf(reportId)) ?? printAndStore(reportId, await getHtml());
+
+  /** Lists a job until `pathPromise` settles, so that concurrent callers share one print. */
+  function registerJob(reportId, { pathPromise, htmlPromise }) {
+    const job = {
+      pathPromise: pathPromise.catch(rethrowAs('pdf.printFailed')).finally(() => pendingJobs.delete(reportId)),
+      htmlPromise,
+    };
+    pendingJobs.set(reportId, job);
+    return job;
+  }
+
+  /** Resolves to the stored PDF's path, printing `getHtml()` if there is none. */
   function ensurePdf(reportId, getHtml = () => renderSignedHtml(reportId)) {
-    if (!pendingPaths.has(reportId)) {
-      const pendingPath = findOrPrint(reportId, getHtml)
-        .catch(rethrowAs('pdf.printFailed'))
-        .finally(() => pendingPaths.delete(reportId));
-      pendingPaths.set(reportId, pendingPath);
-    }
-    return pendingPaths.get(reportId);
+    const job = pendingJobs.get(reportId) ?? registerJob(reportId, { pathPromise: findOrPrint(reportId, getHtml) });
+    return job.pathPromise;
   }
 
   const openShareSheet = (path) =>
@@ -66,9 +73,18 @@ export default function createPdf(core) {
   return {
     ensure: (reportId) => ensurePdf(reportId),
 
+    /** Starts printing a `report` that was just committed, without reading it back from the database. */
+    startPrinting(report) {
+      const reportId = report.document.id;
+      const htmlPromise = renderHtml(report);
+      const pathPromise = htmlPromise.then((html) => printAndStore(reportId, html));
+      // A caller that joins the job receives its error, and a later one prints again.
+      registerJob(reportId, { pathPromise, htmlPromise }).pathPromise.catch(() => {});
+    },
+
     /** Resolves to the PDF's `uri` and its source `html`, which Android displays because its WebView has no PDF support. */
     async preview(reportId) {
-      const html = await renderSignedHtml(reportId);
+      const html = await (pendingJobs.get(reportId)?.htmlPromise ?? renderSignedHtml(reportId));
       const path = await ensurePdf(reportId, () => html);
       return { uri: await files.uriOf(path), html };
     },

@@ -56,7 +56,7 @@ export function createSigning(core) {
   }
 
   return {
-    finalize: (id) => finalize(core, id),
+    finalize: (id, options) => finalize(core, id, options),
 
     /** The draft as the customer reads it. `editCount` goes back with their signature, as proof of what they saw. */
     review: (id) =>

@@ -21,9 +21,10 @@ async function gatherImages(device, draft) {
 }
 
 /** A signed report is immutable, so one that lacked an image could never be printed or uploaded. */
-async function requireFiles({ files }, paths) {
+async function requireFiles({ files }, directory, paths) {
+  const existingPaths = await files.list(directory);
   // A power cut can leave a recently written file empty.
-  const hasContent = async (path) => (await files.exists(path)) && (await files.size(path)) > 0;
+  const hasContent = async (path) => existingPaths.includes(path) && (await files.size(path)) > 0;
   const results = await Promise.all(paths.map(hasContent));
   if (results.includes(false)) throw new AppError('errors.draftFileMissing');
 }
@@ -46,8 +47,9 @@ export async function completeTask(tx, { companyId, taskId }) {
 /**
  * Turns a draft with both signatures into a signed report. Its files are written first; one transaction then assigns
  * the number, stores the document and queues the upload. Idempotent: a second call returns the same `{ id, number }`.
+ * `onCommit(report)` is called right after that transaction.
  */
-export const finalize = ({ database, device, draftStore, trash }, id) =>
+export const finalize = ({ database, device, draftStore, trash }, id, { onCommit } = {}) =>
   draftStore.inTurn(async () => {
     const draft = await draftStore.read(id);
     if (!draft) {
@@ -58,10 +60,10 @@ export const finalize = ({ database, device, draftStore, trash }, id) =>
     const { companyId, form, createdAt } = draft;
     refuseUnready(draft, finalizeProblems(form, draft.signatures));
     const images = await gatherImages(device, draft);
-    await requireFiles(device, imagePaths(images));
+    await requireFiles(device, reportFolder(id), imagePaths(images));
     const unusedFiles = await trash.findOrphans(reportFolder(id), imagePaths(images));
 
-    const number = await database.transaction(async (tx) => {
+    const signedReport = await database.transaction(async (tx) => {
       const company = await requireActiveCompany(tx, companyId);
       const numbering = await nextFreeNumber(tx, company);
       const document = reportSchema.validateSync(documentOf(draft, numbering, toTimestamp(device.now())));
@@ -80,9 +82,10 @@ export const finalize = ({ database, device, draftStore, trash }, id) =>
       await fileUnderCase(tx, report);
       await tx.update('companies', companyId, { nextNumber: numbering.sequence + 1 });
       if (draft.taskId) await completeTask(tx, draft);
-      await trash.add(tx, unusedFiles);
-      return document.number;
+      if (unusedFiles.length > 0) await trash.add(tx, unusedFiles);
+      return report;
     });
+    onCommit?.(signedReport);
     await trash.empty();
-    return { id, number };
+    return { id, number: signedReport.document.number };
   });

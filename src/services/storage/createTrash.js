@@ -38,7 +38,7 @@ export function createTrash({ database, device: { files } }) {
     addCachedCopies: (tx) => add(tx, [SHARE_FOLDER]),
 
     /** Lists paths about to be written. Unless a transaction releases them, the next start removes them. */
-    reserve: (paths) => database.run(MARK, [true, JSON.stringify(paths)]),
+    reserve: (paths) => database.runWithoutNotifying(MARK, [true, JSON.stringify(paths)]),
     release,
 
     /** Gives up reserved paths now. Never fails: the next start removes whatever is left. */

@@ -39,6 +39,51 @@ test('a report is printed once, however many ask and when', async (t) => {
   assert.equal((await reports.get(id)).pdfPath, path);
 });
 
+async function createSignedDraft(phone) {
+  const draftId = await phone.drafts.start({ companyId: await phone.addCompany() });
+  await phone.fillIn(draftId, { photos: await phone.addPhotos(draftId) });
+  await phone.signBoth(draftId);
+  return draftId;
+}
+
+test('the preview shares the print that started at the commit', async (t) => {
+  const phone = await startPhone();
+  const draftId = await createSignedDraft(phone);
+  const toPdf = t.mock.method(phone.device.printer, 'toPdf');
+
+  await phone.signing.finalize(draftId, { onCommit: phone.pdf.startPrinting });
+  const { html } = await phone.pdf.preview(draftId);
+
+  assert.deepEqual(
+    toPdf.mock.calls.map((call) => call.arguments[0]),
+    [html],
+  );
+});
+
+test('the PDF printed at the commit equals one printed from the stored report', async () => {
+  const phone = await startPhone();
+  const { files } = phone.device;
+  const draftId = await createSignedDraft(phone);
+  await phone.signing.finalize(draftId, { onCommit: phone.pdf.startPrinting });
+  const path = await phone.pdf.ensure(draftId);
+  const firstBytes = await files.read(path);
+
+  await files.remove(path);
+
+  assert.deepEqual(await files.read(await phone.pdf.ensure(draftId)), firstBytes);
+});
+
+test('a failure of the print that started at the commit does not reject finalize', async (t) => {
+  const phone = await startPhone();
+  const draftId = await createSignedDraft(phone);
+  const toPdf = t.mock.method(phone.device.printer, 'toPdf', () => Promise.reject(new Error('Renderer crashed')));
+
+  const { number } = await phone.signing.finalize(draftId, { onCommit: phone.pdf.startPrinting });
+  await until(() => toPdf.mock.callCount() === 1);
+
+  assert.equal(number, 'A1');
+});
+
 test('a lost PDF is made again as signed, whatever company and language have become', async () => {
   await i18n.changeLanguage('el');
   const { id, companyId, pdf, files, companies } = await phoneWithReport();

@@ -1,5 +1,5 @@
-import greekPermissions from './locales/el/permissions.json' with { type: 'json' };
-import englishPermissions from './locales/en/permissions.json' with { type: 'json' };
+import el from './locales/el.json' with { type: 'json' };
+import en from './locales/en.json' with { type: 'json' };
 import manifest from './package.json' with { type: 'json' };
 
 const NAVY = '#102C54';
@@ -25,7 +25,7 @@ export default {
   userInterfaceStyle: 'automatic',
   primaryColor: NAVY,
   icon: './src/assets/icon.png',
-  locales: { en: { ios: englishPermissions }, el: { ios: greekPermissions } },
+  locales: { en: { ios: en.permissions }, el: { ios: el.permissions } },
   extra: { apiUrl: readApiUrl() },
 
   ios: {
@@ -35,7 +35,7 @@ export default {
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      ...englishPermissions,
+      ...en.permissions,
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },

@@ -1,8 +1,8 @@
 import { LIMITS } from '@fieldslip/rules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import el from './locales/el/index.js';
-import en from './locales/en/index.js';
+import el from './locales/el.json' with { type: 'json' };
+import en from './locales/en.json' with { type: 'json' };
 
 const i18n = createInstance();
 

@@ -8,7 +8,7 @@ const PORTRAIT = { width: 750, height: 1000 };
 const base64 = async (picture) => (await picture).toString('base64');
 
 /** The copy of a JPEG that the app would make for printing. */
-export async function printCopyOf(jpeg) {
+async function printCopyOf(jpeg) {
   const { longEdge, quality } = printCopyOptions(await sharp(jpeg).metadata());
   return sharp(jpeg)
     .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import { activeCompany, addCompany, switchCompany } from './support/companies.js';
 import { expect, test } from './support/fixtures.js';
 import { seedPhone } from './support/seedPhone.js';
@@ -35,4 +36,13 @@ test('home: the search button opens all reports', async ({ phone }) => {
   await phone.getByRole('button', { name: 'Search reports' }).click();
 
   await expect(phone.getByRole('searchbox', { name: 'Search reports' })).toBeVisible();
+});
+
+test('backup: Home shows a hint when a report over 30 days old has no copy', async ({ phone }) => {
+  await seedPhone(phone, async (services) => {
+    services.device.clock = subDays(new Date(), 31);
+    await services.writeReport(await services.addCompany());
+  });
+
+  await expect(phone.getByRole('button', { name: 'Time for a backup' })).toContainText('1 report over 30 days old');
 });

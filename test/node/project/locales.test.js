@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import el from '../../../locales/el/index.js';
-import en from '../../../locales/en/index.js';
+import el from '../../../locales/el.json' with { type: 'json' };
+import en from '../../../locales/en.json' with { type: 'json' };
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '../../..');
 const PLURAL_OR_CONTEXT_SUFFIX = /_[a-z]+$/;
@@ -13,6 +13,8 @@ const FILE_NAME = /\.(json|pdf|zip)$/;
 const IMPLICIT_AREA = /^(validation|pdf)\./;
 // This object is passed to react-native-paper-dates as a whole.
 const CALENDAR_KEY = 'common.calendar';
+// app.config.js passes this object to the iOS build.
+const PERMISSIONS_KEY = 'permissions';
 
 /** Converts nested translations to `[dottedKey, text]` pairs. */
 function flattenTranslations(node, path = []) {
@@ -58,7 +60,7 @@ function matchesTemplate(key) {
 }
 
 function isReferenced(key) {
-  if (key.startsWith(`${CALENDAR_KEY}.`)) return true;
+  if (key.startsWith(`${CALENDAR_KEY}.`) || key.startsWith(`${PERMISSIONS_KEY}.`)) return true;
   const spellings = [key, key.replace(IMPLICIT_AREA, '')];
   return spellings.some((spelling) => stringLiterals.has(spelling) || matchesTemplate(spelling));
 }

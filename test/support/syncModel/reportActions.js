@@ -10,7 +10,7 @@ function getVisitTimes(minutes) {
   return { arrival: { ...day, time: '00:00' }, departure: { ...day, time: departureTime } };
 }
 
-export function requireUpload({ simulation, link }, reportId) {
+function requireUpload({ simulation, link }, reportId) {
   link.requiredUploadIds.add(reportId);
   simulation.reports.get(reportId).isUploadAllowed = true;
 }

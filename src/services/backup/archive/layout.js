@@ -24,7 +24,7 @@ export const MAX_PAGE_RECORDS = Object.freeze({
 export const KINDS = Object.keys(MAX_PAGE_RECORDS);
 
 export const pageName = (kind, index) => `fieldslip-data/${kind}-${index + 1}.json`;
-export const storedName = (path) => `fieldslip-data/${path}`;
+const storedName = (path) => `fieldslip-data/${path}`;
 
 /** The CRC-32 of what the customer signed. Unlike an entry's checksum, it reveals an edit in a repacked archive. */
 export const getContentChecksum = (signedContent) => crc32.str(JSON.stringify(signedContent)) >>> 0;

@@ -18,7 +18,11 @@ const renderFileError = (reply, key, errorValues) =>
 
 export default async function taskImportRoutes(app) {
   const { taskImport } = app.services;
-  const parseFile = async (company, file) => groupRows((await taskImport.preview(company, file)).rows);
+
+  async function parseFile(company, file) {
+    const { rows, ignoredHeadings } = await taskImport.preview(company, file);
+    return { ...groupRows(rows), ignoredHeadings };
+  }
 
   app.setErrorHandler(async (error, request, reply) => {
     if (!(error instanceof TableError)) throw error;
@@ -35,8 +39,8 @@ export default async function taskImportRoutes(app) {
   app.post('/tasks/import', { schema: { body: objectSchema({ file: FILE }) } }, async ({ body, company }, reply) => {
     const file = getUploadedFile(body.file);
     if (!file) return renderFileError(reply, 'taskImport.noFile');
-    const rowGroups = await parseFile(company, file);
-    return reply.renderPage('tasks/preview', { ...rowGroups, encodedFile: file.toString('base64url') });
+    const preview = await parseFile(company, file);
+    return reply.renderPage('tasks/preview', { ...preview, encodedFile: file.toString('base64url') });
   });
 
   app.post(

@@ -36,3 +36,13 @@ for (const [description, file, expectedError] of INVALID_FILES) {
     assert.match(getFieldError(page, 'file'), expectedError);
   });
 }
+
+const DETAILED_CSV = Buffer.from('Customer;Date;Phone;Notes;Balance\nΚλινική;3/2/2030;6900000000;Αλλαγή φίλτρων;12\n');
+
+test('the preview names the columns that are not imported', async () => {
+  assert.match((await previewFile(await createTestOffice(server), DETAILED_CSV)).text, /won’t be imported: Balance\./);
+});
+
+test('the preview shows each task’s phone number and notes', async () => {
+  assert.match((await previewFile(await createTestOffice(server), DETAILED_CSV)).text, /6900000000 Αλλαγή φίλτρων/);
+});

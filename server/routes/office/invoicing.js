@@ -13,6 +13,7 @@ const UNDO_SCHEMA = {
 };
 
 const EMPTY_SELECTION_FLASH = { key: 'reports.invoicing.emptySelection', tone: 'warning' };
+const EXPORT_FIRST_FLASH = { key: 'reports.invoicing.exportFirst', tone: 'warning' };
 
 const buildUnmarkedFlash = (count) => ({ key: 'reports.invoicing.unmarked', values: { count } });
 
@@ -40,6 +41,9 @@ export default async function invoicingRoutes(app) {
     const { company, query } = request;
     const maxEntryId = Math.min(query.maxEntryId, request.getExportedMaxEntryId(query) ?? Infinity);
     const result = await invoicing.markOpenReports(company.id, { ...query, maxEntryId });
+    if (result.count === 0 && maxEntryId < query.maxEntryId) {
+      return reply.redirectTo(query.returnTo, EXPORT_FIRST_FLASH);
+    }
     return reply.redirectTo(query.returnTo, buildMarkedFlash(result, query.returnTo));
   });
 

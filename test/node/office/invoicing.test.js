@@ -144,3 +144,10 @@ test('"mark all" skips an unexported report after an export of other reports', a
   await office.postForm(await getMarkAllUrl(office, { invoicing: 'open' }));
   assert.deepEqual(await office.listNumbers({ invoicing: 'open' }), ['A1-4']);
 });
+
+test('"mark all" asks for an export if only unexported reports remain', async () => {
+  const office = await createOfficeWithUnexportedReport();
+  const markAllUrl = await getMarkAllUrl(office, { invoicing: 'open' });
+  await office.postForm(markAllUrl);
+  assert.match(getFlashText(await office.postForm(markAllUrl)), /Export the new ones first/);
+});

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import zxingWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import { createBackend } from '../src/services/api/index.js';
+import { sendRequest } from './device/airplaneMode.js';
 import { controls, device } from './device/index.js';
 import './phone.css';
 import { apiUrl } from './settings.js';
@@ -17,7 +18,7 @@ export default async function startPhone() {
   const { default: App } = require('../App.js');
 
   await controls.notifications.resume();
-  const backend = createBackend({ apiUrl });
+  const backend = createBackend({ apiUrl, adapter: sendRequest });
   // For browser tests and benchmarks.
   window.preview = { device, backend, ...controls };
 

@@ -3,7 +3,7 @@ import barcodes from '../../src/services/device/barcodes.js';
 import basics from '../../src/services/device/basics.js';
 import documents from '../../src/services/device/documents.js';
 import images from '../../src/services/device/images.js';
-import network from '../../src/services/device/network.js';
+import { network, setAirplaneMode } from './airplaneMode.js';
 import { dictation, microphone } from './dictation.js';
 import display from './display.js';
 import files from './files.js';
@@ -37,4 +37,4 @@ export const device = {
 };
 
 /** The other side of the stand-ins: what a phone's owner or its system would do to the app. */
-export const controls = { connection, loadDatabase, microphone, notifications };
+export const controls = { connection, loadDatabase, microphone, notifications, setAirplaneMode };

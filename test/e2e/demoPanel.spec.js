@@ -24,3 +24,14 @@ test('demo panel: a code shown after the camera was denied is read', async ({ pa
   await showCodeToCamera(page);
   await expect(phone.getByRole('heading', { name: companyName })).toBeVisible();
 });
+
+test('demo panel: airplane mode disconnects and reconnects the phone', async ({ page }) => {
+  const phone = getPhoneFrame(page);
+  const offlineStrip = phone.getByText('Offline. Your work is kept');
+  await getButton(phone, 'Scan QR code').waitFor();
+
+  await page.getByLabel('Airplane mode').check();
+  await expect(offlineStrip).toBeVisible();
+  await page.getByLabel('Airplane mode').uncheck();
+  await expect(offlineStrip).toBeHidden();
+});

@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DATABASE_NAME } from '../../../src/services/database/openDatabase.js';
 import { createMemoryDevice } from '../../support/memoryDevice.js';
-import { createNodeSqlite } from '../../support/nodeSqlite.js';
 import { startPhone } from '../../support/phone.js';
 
 /**
@@ -13,7 +12,7 @@ import { startPhone } from '../../support/phone.js';
 export async function seedPhone(phone, createData) {
   const directory = await mkdtemp(join(tmpdir(), 'fieldslip-seed-'));
   try {
-    const device = { ...createMemoryDevice(), sqlite: createNodeSqlite(directory) };
+    const device = createMemoryDevice({ folder: directory });
     const result = await createData(await startPhone({ device }));
     device.sqlite.close();
     // The app deletes unreferenced files while it starts, so start-up must be complete first.

@@ -28,8 +28,8 @@ export default function SettingsScreen() {
         <ExactReminders />
       </SectionCard>
       <SectionCard title={t('settings.languageAndLook')} icon="translate">
-        <SettingChoice name="dictationLanguage" options={['el', 'en']} />
         <SettingChoice name="language" options={['el', 'en', 'system']} />
+        <SettingChoice name="dictationLanguage" options={['el', 'en']} />
         <SettingChoice name="theme" options={['light', 'dark', 'system']} />
       </SectionCard>
       <DataLinks />

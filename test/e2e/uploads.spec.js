@@ -1,7 +1,7 @@
 import { openCompany } from './support/companies.js';
 import { editorOn } from './support/editor.js';
 import { seedPhone } from './support/seedPhone.js';
-import { signAndFinalize } from './support/signing.js';
+import { signAndFinalize, signAsCustomer, signAsTechnician, waitForPdf } from './support/signing.js';
 import { COMPANY_NAME, expect, getButton, getNotice, getUploadStatus, test } from './support/sync.js';
 
 const countOfficeReports = (server, { code }) => server.database.Report.count({ where: { companyId: code.companyId } });
@@ -27,6 +27,24 @@ test('acceptance 10: a report finalized in airplane mode is pending, and done af
   await phone.setOffline(false);
   await expect(getUploadStatus(phone)).toContainText('Upload done');
   expect(await countOfficeReports(server, office)).toBe(1);
+});
+
+test('a PDF printed by the upload replaces the print error on the report screen', async ({ openLinkedPhone }) => {
+  const phone = await openLinkedPhone();
+  const editor = editorOn(phone);
+  await phone.setOffline(true);
+  await editor.startNew();
+  await editor.fillIn();
+  await signAsTechnician(phone);
+  await signAsCustomer(phone);
+  const restorePrinter = await phone.breakDevice('printer.toPdf', 'The renderer exited');
+  await getButton(phone, 'Finalize').click();
+  await expect(phone.getByText('The PDF could not be made')).toBeVisible();
+
+  await restorePrinter();
+  await phone.setOffline(false);
+  await waitForPdf(phone);
+  await expect(phone.getByText('The PDF could not be made')).toBeHidden();
 });
 
 test('a rejected upload is counted on Home with its reason until Retry sends it', async ({

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -9,10 +10,18 @@ import describeError from '../../helpers/describeError.js';
 import useDevice from '../../hooks/useDevice.js';
 import layout from '../../styles/layout.js';
 
-export default function PdfPreview({ preview: { data, loading, error, reload }, number }) {
+export default function PdfPreview({ preview: { data, loading, error, reload }, number, pdfPath }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { PdfViewer } = useDevice();
+
+  // An upload also prints a missing PDF, so retry a failed preview once `pdfPath` is set.
+  const retryFailedPreview = useEffectEvent(() => {
+    if (error) reload();
+  });
+  useEffect(() => {
+    if (pdfPath) retryFailedPreview();
+  }, [pdfPath]);
 
   if (loading) {
     return (

@@ -81,7 +81,7 @@ export default function ReportScreen({ navigation, route }) {
           </ScrollView>
         )}
         <View style={layout.fill}>
-          <PdfPreview preview={preview} number={number} />
+          <PdfPreview preview={preview} number={number} pdfPath={report.pdfPath} />
         </View>
       </View>
     </Screen>

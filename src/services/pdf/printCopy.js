@@ -3,7 +3,7 @@ import scaleToFit from '../../helpers/scaleToFit.js';
 const MM_PER_INCH = 25.4;
 // A little above 200, so that rounding a side never takes a photo below it.
 const PRINT_DPI = 205;
-const PRINT_QUALITY = 0.75;
+const PRINT_QUALITY = 0.7;
 
 /** The most room that one photo takes in the PDF's two columns. */
 export const PHOTO_BOX_MM = Object.freeze({ width: 88, height: 66 });

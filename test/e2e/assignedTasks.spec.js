@@ -43,6 +43,13 @@ test("tapping a task's phone number calls it", async ({ office, openLinkedPhone 
   await expect(phone.notifications.notice(/210 ?000 ?0002/)).toBeVisible();
 });
 
+test("a task's draft shows the office's notes", async ({ office, openLinkedPhone }) => {
+  await office.addTask({ customerName: 'Example Hotel', notes: 'The key is at the reception' });
+  const phone = await openLinkedPhone();
+  await getTaskCard(phone, 'Example Hotel').click();
+  await expect(getNotice(phone, 'Notes from the office')).toContainText('The key is at the reception');
+});
+
 test('the company switcher shows the count of open tasks', async ({ office, openLinkedPhone }) => {
   await Promise.all([office.addTask(), office.addTask(), office.addTask({ status: 'done', doneAt: new Date() })]);
   const phone = await openLinkedPhone();

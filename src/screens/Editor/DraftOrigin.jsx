@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/molecules/Notice.jsx';
 import { useFormSlice } from '../../hooks/editor/formContext.js';
 import ContinuationCard from './ContinuationCard.jsx';
+import TaskNotes from './TaskNotes.jsx';
 
-/** Where the draft came from, when that matters: a backup, or an earlier report. */
+/** Where the draft came from, when that matters: a backup, a task or an earlier report. */
 export default function DraftOrigin() {
   const { t } = useTranslation();
   const draft = useFormSlice((state) => state.draft);
@@ -14,6 +15,7 @@ export default function DraftOrigin() {
           {t('editor.restored.text')}
         </Notice>
       )}
+      {Boolean(draft.taskId) && <TaskNotes companyId={draft.companyId} taskId={draft.taskId} />}
       {draft.previous && <ContinuationCard draft={draft} />}
     </>
   );

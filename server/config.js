@@ -30,7 +30,7 @@ const SETTINGS = {
   },
   FILES_DIR: {
     rule: string().trim().required(),
-    expected: 'the folder that keeps PDFs and photos',
+    expected: 'the directory for PDFs and photos',
   },
   PUBLIC_URL: {
     rule: string().trim().required().max(100).test(isWebOrigin),

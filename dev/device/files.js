@@ -39,8 +39,8 @@ async function forget(paths) {
   paths.forEach((path) => uris.delete(path));
 }
 
-async function list(folder) {
-  const start = validatePath(folder).replace(/([^/])$/, '$1/');
+async function list(directory) {
+  const start = validatePath(directory).replace(/([^/])$/, '$1/');
   return (await keys(store)).filter((path) => path.startsWith(start));
 }
 

@@ -18,7 +18,7 @@ async function openReportList(page, server) {
   return { office, original, correction };
 }
 
-async function searchFor(page, query) {
+async function searchReports(page, query) {
   await page.getByLabel('Search reports').fill(query);
   await page.getByRole('button', { name: 'Search' }).click();
   await expect(page.getByRole('link', { name: 'Clear' })).toBeVisible();
@@ -33,7 +33,7 @@ function readRows(worksheet) {
 test('office search: finds a name typed without capitals or accents, and totals it', async ({ page, server }) => {
   await openReportList(page, server);
 
-  await searchFor(page, 'παπαδοπουλοσ');
+  await searchReports(page, 'παπαδοπουλοσ');
 
   await expect(getNumberCells(page)).toHaveText(['A1-3', 'A1-2']);
   await expect(page.getByRole('row', { name: 'A1-2' })).toContainText('Replaced');
@@ -44,7 +44,7 @@ test('office search: filters survive a reload', async ({ page, server }) => {
   await openReportList(page, server);
   await page.getByLabel('From').fill('2027-02-03');
   await page.getByLabel('Work type').selectOption('Maintenance');
-  await searchFor(page, 'LB24');
+  await searchReports(page, 'LB24');
 
   await page.reload();
 
@@ -67,7 +67,7 @@ test('office invoicing: marks the selected reports, and undoes it', async ({ pag
 
 test('office export: the workbook holds the current result with typed cells', async ({ page, server }) => {
   await openReportList(page, server);
-  await searchFor(page, PHARMACY.vatNumber);
+  await searchReports(page, PHARMACY.vatNumber);
 
   const { fileName, content } = await downloadFile(page, 'Export to Excel');
 
@@ -83,7 +83,7 @@ test('office export: the workbook holds the current result with typed cells', as
 
 test('office export: the zip holds the PDFs of the current result', async ({ page, server }) => {
   const { correction } = await openReportList(page, server);
-  await searchFor(page, PHARMACY.vatNumber);
+  await searchReports(page, PHARMACY.vatNumber);
 
   const { content } = await downloadFile(page, 'Download the PDFs');
 

@@ -81,9 +81,9 @@ function createReminders() {
 
 /**
  * A phone's device for Node: a real SQLite, and everything else in memory. It outlives the services built on it, as a
- * phone outlives the app. With `folder`, the database is a file there. Set `clock` to a Date to stop time.
+ * phone outlives the app. With `directory`, the database is a file there. Set `clock` to a Date to stop time.
  */
-export function createMemoryDevice({ folder } = {}) {
+export function createMemoryDevice({ directory } = {}) {
   const files = createMemoryFiles();
   const appStates = createListeners();
   const device = {
@@ -92,7 +92,7 @@ export function createMemoryDevice({ folder } = {}) {
     clock: null,
     now: () => new Date(device.clock ?? Date.now()),
     newId: () => randomUUID(),
-    sqlite: createNodeSqlite(folder),
+    sqlite: createNodeSqlite(directory),
     keyValue: createKeyValue(),
     files,
     images: createMemoryImages(files),

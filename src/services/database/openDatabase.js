@@ -35,7 +35,7 @@ export async function openDatabase(sqlite) {
   const listeners = createListeners();
   let connection = await connect(sqlite);
 
-  const enqueue = (work, onChange) =>
+  const enqueueOperation = (work, onChange) =>
     queue.runExclusive(async () => {
       connection ??= await connect(sqlite);
       return work(statementsOn(connection, onChange));
@@ -43,7 +43,7 @@ export async function openDatabase(sqlite) {
 
   async function enqueueAndNotify(work) {
     let hasChanged = false;
-    const result = await enqueue(work, () => (hasChanged = true));
+    const result = await enqueueOperation(work, () => (hasChanged = true));
     if (hasChanged) listeners.notify();
     return result;
   }
@@ -55,7 +55,7 @@ export async function openDatabase(sqlite) {
     transaction: (work) => enqueueAndNotify((tx) => inTransaction(connection, () => work(tx))),
 
     /** Like `run`, for a table that no subscriber reads. A notification repeats every live query and sync check. */
-    runWithoutNotifying: (sql, params) => enqueue((statements) => statements.run(sql, params)),
+    runWithoutNotifying: (sql, params) => enqueueOperation((statements) => statements.run(sql, params)),
 
     /** Several reads with no write between them. */
     snapshot: enqueueAndNotify,

@@ -12,7 +12,7 @@ import { startPhone } from '../../support/phone.js';
 export async function seedPhone(phone, createData) {
   const directory = await mkdtemp(join(tmpdir(), 'fieldslip-seed-'));
   try {
-    const device = createMemoryDevice({ folder: directory });
+    const device = createMemoryDevice({ directory });
     const result = await createData(await startPhone({ device }));
     device.sqlite.close();
     // The app deletes unreferenced files while it starts, so start-up must be complete first.

@@ -11,7 +11,7 @@ import { createZipStream } from '../../../server/services/exports/zipStream.js';
 
 const FILE = { name: 'A1-7 Φούρνος.pdf', modifiedAt: new Date('2027-02-03T10:45'), content: Buffer.from('content') };
 
-const openZipOf = async (files) => yauzl.fromBufferPromise(await buffer(createZipStream(files)));
+const createAndOpenZip = async (files) => yauzl.fromBufferPromise(await buffer(createZipStream(files)));
 
 async function readLastEntry(zip) {
   let lastEntry;
@@ -27,12 +27,12 @@ async function readLastEntry(zip) {
 const EXPECTED_ENTRY = { ...FILE, checksum: crc32(FILE.content), content: 'content' };
 
 test('an entry keeps its name, time, checksum and content', async () => {
-  assert.deepEqual(await readLastEntry(await openZipOf([FILE, FILE])), EXPECTED_ENTRY);
+  assert.deepEqual(await readLastEntry(await createAndOpenZip([FILE, FILE])), EXPECTED_ENTRY);
 });
 
 for (const entryCount of [0, 65537]) {
   test(`a zip of ${entryCount} files declares ${entryCount} entries`, async () => {
-    assert.equal((await openZipOf(Array(entryCount).fill(FILE))).entryCount, entryCount);
+    assert.equal((await createAndOpenZip(Array(entryCount).fill(FILE))).entryCount, entryCount);
   });
 }
 

@@ -12,10 +12,10 @@ import { storedData } from '../../support/storedData.js';
 
 const NAMES = [BAKERY.name, foldText(BAKERY.name), HOTEL.name, 'Ιχθυοπωλείο Δείγμα'];
 
-function namesStored({ files, keyValue, reminders }, folder) {
-  const databaseFiles = readdirSync(folder, { withFileTypes: true }).filter((entry) => entry.isFile());
+function namesStored({ files, keyValue, reminders }, directory) {
+  const databaseFiles = readdirSync(directory, { withFileTypes: true }).filter((entry) => entry.isFile());
   const bytes = Buffer.concat([
-    ...databaseFiles.map(({ name }) => readFileSync(join(folder, name))),
+    ...databaseFiles.map(({ name }) => readFileSync(join(directory, name))),
     ...files.stored.values(),
     Buffer.from(JSON.stringify([[...files.stored.keys()], [...keyValue.stored], [...reminders.scheduled]])),
   ]);
@@ -23,24 +23,24 @@ function namesStored({ files, keyValue, reminders }, folder) {
 }
 
 test("after deleting all data no stored byte holds a customer's name, and the app works on", async (t) => {
-  const folder = mkdtempSync(join(tmpdir(), 'fieldslip-'));
-  const device = createMemoryDevice({ folder });
+  const directory = mkdtempSync(join(tmpdir(), 'fieldslip-'));
+  const device = createMemoryDevice({ directory });
   const { phone, reportId, code, line, office } = await startBusyPhone({ device });
   t.after(async () => {
     await phone.stop();
     device.sqlite.close();
-    rmSync(folder, { recursive: true });
+    rmSync(directory, { recursive: true });
   });
   line.mode = 500;
   await phone.start();
   await phone.pdf.share(reportId);
   await inspect(phone, await backUp(phone));
-  assert.deepEqual(namesStored(device, folder), NAMES);
+  assert.deepEqual(namesStored(device, directory), NAMES);
 
   await phone.wipe();
   await phone.sync.settled();
 
-  assert.deepEqual(namesStored(device, folder), []);
+  assert.deepEqual(namesStored(device, directory), []);
   assert.deepEqual([device.files.stored.size, device.keyValue.stored.size, device.reminders.scheduled.size], [0, 0, 0]);
   assert.deepEqual(await storedData(phone), await storedData(await startPhone()));
 

@@ -99,9 +99,9 @@ test('a case is named by its first report, stays open for another visit, and kee
 });
 
 test('erasing a customer lists what goes, then leaves their name in no stored byte', async (context) => {
-  const folder = mkdtempSync(join(tmpdir(), 'fieldslip-'));
-  context.after(() => rmSync(folder, { recursive: true }));
-  phone = await startPhone({ device: createMemoryDevice({ folder }) });
+  const directory = mkdtempSync(join(tmpdir(), 'fieldslip-'));
+  context.after(() => rmSync(directory, { recursive: true }));
+  phone = await startPhone({ device: createMemoryDevice({ directory }) });
   companyId = await phone.addCompany();
   await visit({ name: 'Remaining Bakery' });
   const report = await phone.writeReport(companyId, { customer: { name: 'Vanishing Bakery' } });
@@ -119,9 +119,9 @@ test('erasing a customer lists what goes, then leaves their name in no stored by
   );
   await phone.customers.erase(customerId);
 
-  const databaseFiles = readdirSync(folder).filter((name) => !name.endsWith('.lock'));
+  const databaseFiles = readdirSync(directory).filter((name) => !name.endsWith('.lock'));
   const bytes = Buffer.concat([
-    ...databaseFiles.map((name) => readFileSync(join(folder, name))),
+    ...databaseFiles.map((name) => readFileSync(join(directory, name))),
     ...phone.device.files.stored.values(),
   ]);
   assert.deepEqual([bytes.includes('Remaining'), bytes.includes('Vanishing')], [true, false]);

@@ -11,7 +11,7 @@ const EMPTY_STORAGE = { databaseFiles: [], files: [], keyValue: [], reminders: [
 /** A device with a copy of `storage`. Its database is a real file with a write-ahead log. */
 export function createDeviceWithStorage(storage = EMPTY_STORAGE) {
   const directory = mkdtempSync(join(tmpdir(), 'fieldslip-faults-'));
-  const device = createMemoryDevice({ folder: directory });
+  const device = createMemoryDevice({ directory });
   device.clock = FIXED_TIME;
   for (const [name, bytes] of storage.databaseFiles) writeFileSync(join(directory, name), bytes);
   for (const [path, bytes] of storage.files) device.files.stored.set(path, bytes);

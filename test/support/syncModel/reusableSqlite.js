@@ -9,7 +9,7 @@ export function createReusableSqlite() {
   const statements = new Map();
   const appliedPragmas = new Set();
 
-  function execute(method, sql, params) {
+  function executeStatement(method, sql, params) {
     const statement = statements.get(sql) ?? database.prepare(sql);
     // A statement that threw cannot be reset, so it is cached only after a successful run.
     statements.delete(sql);
@@ -25,9 +25,9 @@ export function createReusableSqlite() {
       if (sql.trimStart().startsWith('PRAGMA')) appliedPragmas.add(sql);
       database.exec(sql);
     },
-    runAsync: async (sql, params) => execute('run', sql, params),
-    getAllAsync: async (sql, params) => execute('all', sql, params),
-    getFirstAsync: async (sql, params) => execute('all', sql, params)[0] ?? null,
+    runAsync: async (sql, params) => executeStatement('run', sql, params),
+    getAllAsync: async (sql, params) => executeStatement('all', sql, params),
+    getFirstAsync: async (sql, params) => executeStatement('all', sql, params)[0] ?? null,
     closeAsync: async () => {},
   };
 
@@ -36,8 +36,11 @@ export function createReusableSqlite() {
 
     async remove() {
       // Reports go first: triggers reject deleting the lines of a signed report that still exists.
-      const tables = execute('all', `SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name <> 'reports'`);
-      for (const { name } of tables) execute('run', `DELETE FROM ${name}`);
+      const tables = executeStatement(
+        'all',
+        `SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name <> 'reports'`,
+      );
+      for (const { name } of tables) executeStatement('run', `DELETE FROM ${name}`);
     },
   };
 }

@@ -19,8 +19,8 @@ test('settings: each choice applies at once and outlasts a restart', async ({ ph
   await expect(phone.getByRole('textbox', { name: 'Ονοματεπώνυμο' })).toHaveValue('Nikos Sample');
   await expect(phone.getByRole('radio', { checked: true })).toContainText([
     '30 λεπτά',
-    'English',
     'Ελληνικά',
+    'English',
     'Σκούρο',
   ]);
 });

@@ -1,6 +1,6 @@
 import { normalizeVat } from '@fieldslip/rules';
 import AppError from '../../helpers/AppError.js';
-import { PAGE_SIZE, pageOf, wordsFilter } from '../database/paging.js';
+import { pageOf, wordsFilter } from '../database/paging.js';
 import { readSummaries } from '../history/summaries.js';
 import { draftSummary, readDraftForms } from '../reports/createDrafts.js';
 import { eraseReports } from '../reports/eraseReports.js';
@@ -8,6 +8,9 @@ import { customerContent } from '../reports/formContent.js';
 import { customerFormSchema } from './customerFormSchema.js';
 import { CUSTOMER_COLUMNS, customerRow, findByVat, matchCustomer, readCustomer } from './customerRows.js';
 import { findFormCustomer } from './formCustomer.js';
+
+// About two screens. Each row also counts its cases, so a larger page delays the first result.
+const SEARCH_PAGE_SIZE = 12;
 
 async function requireCustomer(tx, id) {
   const customer = await readCustomer(tx, id);
@@ -54,7 +57,7 @@ export function createCustomers({ database, draftStore, trash }) {
     get: (id) => requireCustomer(database, id),
     findByVat: (companyId, typed) => findByVat(database, companyId, normalizeVat(typed)),
 
-    async search({ companyId, query, cursor, limit = PAGE_SIZE }) {
+    async search({ companyId, query, cursor, limit = SEARCH_PAGE_SIZE }) {
       const words = wordsFilter('searchText', query);
       const rows = await database.all(
         `SELECT ${CUSTOMER_COLUMNS}, sortKey,

@@ -11,6 +11,13 @@ import { openXmlParts } from './xmlParts.js';
 const LARGEST_SHEET_WITH_MERGES = 10 * MEGABYTE;
 const SHOWN_DIGITS = 15;
 const NO_VALUE = '#N/A';
+const MAX_ROW_NUMBER = 1_048_576;
+
+/** Returns null if a row's `r` attribute is absent, or is not an integer within a sheet's range. */
+function parseRowNumber(attribute) {
+  const rowNumber = Number(attribute);
+  return Number.isInteger(rowNumber) && rowNumber >= 1 && rowNumber <= MAX_ROW_NUMBER ? rowNumber : null;
+}
 
 /** A sheet lists its merged cells last, so they cost a pass of their own. Only people merge, and only in small sheets. */
 async function readMergedRanges(parts, path) {
@@ -44,7 +51,7 @@ async function* batchesOf(parts, path, { sharedString, dateStyles, countsFrom190
       column = cell.r ? columnOf(cell.r) : column + 1;
       content = '';
     } else if (name === 'row') {
-      row = { line: Number(attributes.r) || row.line + 1, cells: [] };
+      row = { line: parseRowNumber(attributes.r) ?? row.line + 1, cells: [] };
       column = -1;
     }
   }

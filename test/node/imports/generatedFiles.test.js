@@ -115,3 +115,17 @@ test('a workbook with one byte overwritten is imported or refused with a message
 
 test('a workbook with any one XML value replaced is imported or refused with a message', () =>
   assertForAllFiles(fc.tuple(xmlPartPath, fc.nat(), edgeCaseText).map(replaceXmlValue)));
+
+for (const rowNumber of ['0.5', '-1', '1e400', '99999999999']) {
+  test(`a workbook row numbered ${rowNumber} is read as the next row`, async () => {
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    const sheetXml = strFromU8(XLSX_PARTS[sheetPath]).replace('<row r="3"', `<row r="${rowNumber}"`);
+    const workbook = Buffer.from(zipSync({ ...XLSX_PARTS, [sheetPath]: strToU8(sheetXml) }));
+
+    const { rows } = await taskImport.preview(company, workbook);
+    assert.deepEqual(
+      rows.map(({ line }) => line),
+      [2, 3],
+    );
+  });
+}

@@ -4,7 +4,7 @@ import { Portal, useTheme } from 'react-native-paper';
 import layout from '../../styles/layout.js';
 
 /** A native modal is a separate view hierarchy, so it needs its own gesture root and portal host. */
-export default function FullScreenModal({ label, onRequestClose, children }) {
+export default function FullScreenModal({ label, backgroundColor, onRequestClose, children }) {
   const { colors } = useTheme();
   return (
     <Modal
@@ -14,7 +14,7 @@ export default function FullScreenModal({ label, onRequestClose, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.surface }]}>
+      <GestureHandlerRootView style={[layout.fill, { backgroundColor: backgroundColor ?? colors.surface }]}>
         <Portal.Host>{children}</Portal.Host>
       </GestureHandlerRootView>
     </Modal>

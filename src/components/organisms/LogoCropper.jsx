@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../core/theme.js';
@@ -9,6 +8,7 @@ import { cropOf, WHOLE_PICTURE } from '../../helpers/cropFrame.js';
 import layout from '../../styles/layout.js';
 import Button from '../atoms/Button.jsx';
 import ActionBar from '../molecules/ActionBar.jsx';
+import FullScreenModal from '../molecules/FullScreenModal.jsx';
 import CropArea from './CropArea.jsx';
 import ToastHost from './ToastHost.jsx';
 import TopBar from './TopBar.jsx';
@@ -22,33 +22,25 @@ export default function LogoCropper({ picture, busy, onCrop, onClose }) {
   const title = t('companies.crop.title');
 
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.stage }]}>
-        <TopBar
-          title={title}
-          onClose={onClose}
-          actions={[{ icon: 'restore', label: t('companies.crop.reset'), onPress: () => setFrame(WHOLE_PICTURE) }]}
-        />
-        <View style={[layout.fill, { paddingLeft: left, paddingRight: right }]}>
-          <CropArea picture={picture} label={t('companies.crop.picture')} frame={frame} onChange={setFrame} />
-          <Text variant="bodyLarge" style={[styles.hint, { color: colors.onStage }]}>
-            {t('companies.crop.hint')}
-          </Text>
-        </View>
-        <ActionBar bottomInset={bottom}>
-          <Button kind="main" icon="check" loading={busy} onPress={() => onCrop(cropOf(frame, picture))}>
-            {t('companies.crop.use')}
-          </Button>
-        </ActionBar>
-        <ToastHost />
-      </GestureHandlerRootView>
-    </Modal>
+    <FullScreenModal label={title} backgroundColor={colors.stage} onRequestClose={onClose}>
+      <TopBar
+        title={title}
+        onClose={onClose}
+        actions={[{ icon: 'restore', label: t('companies.crop.reset'), onPress: () => setFrame(WHOLE_PICTURE) }]}
+      />
+      <View style={[layout.fill, { paddingLeft: left, paddingRight: right }]}>
+        <CropArea picture={picture} label={t('companies.crop.picture')} frame={frame} onChange={setFrame} />
+        <Text variant="bodyLarge" style={[styles.hint, { color: colors.onStage }]}>
+          {t('companies.crop.hint')}
+        </Text>
+      </View>
+      <ActionBar bottomInset={bottom}>
+        <Button kind="main" icon="check" loading={busy} onPress={() => onCrop(cropOf(frame, picture))}>
+          {t('companies.crop.use')}
+        </Button>
+      </ActionBar>
+      <ToastHost />
+    </FullScreenModal>
   );
 }
 

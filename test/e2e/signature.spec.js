@@ -117,6 +117,21 @@ test('signature: the customer’s signature makes the form read-only', async ({ 
   await expect(editor.button('photos.gallery')).toBeHidden();
 });
 
+test('signature: back from the review, the form ignores taps until the draft is read again', async ({ phone }) => {
+  const editor = await openSignableDraft(phone);
+  await editor.button('signatures.customer.title').click();
+  await phone.getByRole('textbox', { name: 'Your remarks (optional)' }).waitFor();
+  const resumeQueries = await phone.suspendQueries('FROM drafts JOIN reports');
+
+  await getButton(phone, 'Back').click();
+  await editor.field('name').click({ force: true });
+  await expect(editor.field('name')).not.toBeFocused();
+
+  await resumeQueries();
+  await editor.field('name').click();
+  await expect(editor.field('name')).toBeFocused();
+});
+
 test('signature: Edit warns, then removes only the customer’s signature', async ({ phone }) => {
   const editor = await openSignableDraft(phone, { isSigned: true });
   await getButton(phone, 'Edit').click();

@@ -17,9 +17,11 @@ export default function createFormStore(drafts, { form, ...facts }) {
     activePath: null,
     isAddingPhotos: false,
     isGone: false,
+    // True from leaving the screen until the next reload, since another screen can sign and lock the draft.
+    isStale: false,
   }));
   const { getState, setState } = store;
-  const disk = new Mutex();
+  const reloadMutex = new Mutex();
   const finishers = new Set();
   let isAbandoned = false;
 
@@ -28,7 +30,8 @@ export default function createFormStore(drafts, { form, ...facts }) {
     if (!draft.isLocked) setState({ values: recipe(values), activePath });
   }
 
-  async function write() {
+  // `drafts` runs saves and reads in call order. A queue here would hide a pending save from a reopened editor.
+  async function save() {
     const { values, savedValues, isGone } = getState();
     if (isAbandoned || isGone || values === savedValues) return true;
     try {
@@ -54,8 +57,6 @@ export default function createFormStore(drafts, { form, ...facts }) {
     setState(keepsTyping ? { draft } : { draft, values: storedValues, savedValues: storedValues, saveError: null });
   }
 
-  const save = () => disk.runExclusive(write);
-
   return {
     ...store,
     draftId: facts.id,
@@ -63,14 +64,15 @@ export default function createFormStore(drafts, { form, ...facts }) {
     update,
     set: (path, value) => update((values) => setIn(values, path, value)),
     type: (path, value) => update((values) => setIn(values, path, value), path),
-    reload: () => disk.runExclusive(read),
+    reload: () => reloadMutex.runExclusive(read).finally(() => setState({ isStale: false })),
 
     /** Answers whether everything typed is now on disk. */
     save,
 
-    /** Saves, once input that is still on its way (dictation, photos) has reached the form. */
+    /** Saves after pending input (dictation, photos) and a pending reload have reached the form. */
     async settle() {
       await Promise.all([...finishers].map((finish) => finish()));
+      await reloadMutex.waitForUnlock();
       return save();
     },
 

@@ -37,8 +37,13 @@ export default function useAutosave(store, check) {
 
   useFocusEffect(
     useCallback(() => {
-      store.reload().catch((error) => showToast({ kind: 'error', text: describeError(error, t) }));
-      return () => saveOnLeaving(store, t);
+      if (store.getState().isStale) {
+        store.reload().catch((error) => showToast({ kind: 'error', text: describeError(error, t) }));
+      }
+      return () => {
+        store.setState({ isStale: true });
+        saveOnLeaving(store, t);
+      };
     }, [store, t]),
   );
 }

@@ -1,10 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { useAnchor } from '../../hooks/editor/formContext.js';
-import layout from '../../styles/layout.js';
 import ColleaguesSection from './colleagues/ColleaguesSection.jsx';
 import CustomerSection from './customer/CustomerSection.jsx';
 import DraftOrigin from './DraftOrigin.jsx';
+import FormContent from './FormContent.jsx';
 import PhotosSection from './photos/PhotosSection.jsx';
 import EquipmentSection from './rows/EquipmentSection.jsx';
 import PartsSection from './rows/PartsSection.jsx';
@@ -15,7 +13,7 @@ import WorkTypeSection from './work/WorkTypeSection.jsx';
 
 function Sections() {
   return (
-    <View ref={useAnchor('content')} collapsable={false} style={layout.stack}>
+    <FormContent>
       <DraftOrigin />
       <CustomerSection />
       <WorkTypeSection />
@@ -26,7 +24,7 @@ function Sections() {
       <PhotosSection />
       <ColleaguesSection />
       <SignaturesSection />
-    </View>
+    </FormContent>
   );
 }
 

@@ -39,8 +39,10 @@ export function createDrafts(core) {
   const { database, draftStore, trash } = core;
   return {
     ...createDraftStarters(core),
-    get: draftStore.read,
     list: async (companyId) => (await readDraftForms(database, companyId)).map(draftSummary),
+
+    /** Resolves to the draft, or null, after every save that was called earlier. */
+    get: (id) => draftStore.inTurn(() => draftStore.read(id)),
 
     /** Stores the form as typed, valid or not. */
     save: (id, form) =>

@@ -120,6 +120,9 @@ export function editorOn(phone, language = 'en') {
 
     /** Closes the draft, replaces its stored `parts` and opens it again, which is faster than typing a long list. */
     async reopenWithParts(parts) {
+      // Opening a draft waits for its pending saves, which would otherwise overwrite the UPDATE.
+      await closeDraft();
+      await reopenDraft();
       await closeDraft();
       await phone.sql(`UPDATE drafts SET form = json_set(form, '$.parts', json(?))`, [JSON.stringify(parts)]);
       await reopenDraft();

@@ -46,6 +46,21 @@ export async function openPhoneIn(context, { previewUrl, apiUrl = '', before }) 
     sql: (sql, params = []) =>
       page.evaluate(async (query) => (await window.preview.connection()).getAllAsync(...query), [sql, params]),
 
+    /** Suspends single-row queries whose SQL contains `sqlFragment`, until the returned function is called. */
+    async suspendQueries(sqlFragment) {
+      const resumeHandle = await page.evaluateHandle(async (fragment) => {
+        const connection = await window.preview.connection();
+        const getFirstAsync = connection.getFirstAsync.bind(connection);
+        const { promise: resumed, resolve: resume } = Promise.withResolvers();
+        connection.getFirstAsync = async (sql, params) => {
+          if (sql.includes(fragment)) await resumed;
+          return getFirstAsync(sql, params);
+        };
+        return resume;
+      }, sqlFragment);
+      return () => resumeHandle.evaluate((resume) => resume());
+    },
+
     /** Replaces the app's database with the closed or checkpointed SQLite file at `filePath`, then restarts the app. */
     async loadDatabase(filePath) {
       if (statSync(`${filePath}-wal`, { throwIfNoEntry: false })?.size > 0) {

@@ -3,7 +3,6 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
 import { showToast } from '../../core/toasts.js';
-import describeError from '../../helpers/describeError.js';
 import useDevice from '../useDevice.js';
 
 const TYPING_PAUSE_MS = 250;
@@ -15,7 +14,7 @@ async function saveOnLeaving(store, t) {
   showToast({ kind: 'error', text: t('editor.save.failed'), action });
 }
 
-/** Saves a tap at once, and typing at its first pause. Reads the draft again on coming back, as it may be signed. */
+/** Saves a tap at once, and typing at its first pause. */
 export default function useAutosave(store, check) {
   const { t } = useTranslation();
   const { appState } = useDevice();
@@ -35,15 +34,5 @@ export default function useAutosave(store, check) {
 
   useEffect(() => appState.subscribe(store.save), [appState, store]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (store.getState().isStale) {
-        store.reload().catch((error) => showToast({ kind: 'error', text: describeError(error, t) }));
-      }
-      return () => {
-        store.setState({ isStale: true });
-        saveOnLeaving(store, t);
-      };
-    }, [store, t]),
-  );
+  useFocusEffect(useCallback(() => () => saveOnLeaving(store, t), [store, t]));
 }

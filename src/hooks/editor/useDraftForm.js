@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import useServices from '../useServices.js';
 import createAnchors from './createAnchors.js';
 import createFormStore from './createFormStore.js';
+import useAutoReload from './useAutoReload.js';
 import useAutosave from './useAutosave.js';
 import useValidation from './useValidation.js';
 
@@ -12,5 +13,6 @@ export default function useDraftForm(storedDraft) {
   const [anchors] = useState(createAnchors);
   const check = useValidation(store);
   useAutosave(store, check);
+  useAutoReload(store);
   return useMemo(() => ({ ...store, anchors, check }), [store, anchors, check]);
 }

@@ -20,7 +20,9 @@ async function readCaseLink(tx, { id, companyId, caseId, caseTitle, previousRepo
   );
   if (!row) return { caseId, caseTitle, previous: null };
   const { isReplaced, customerId, ...previous } = row;
-  const isSameCustomer = (await findFormCustomer(tx, companyId, form))?.id === customerId;
+  const formCustomer = await findFormCustomer(tx, companyId, form);
+  // Details that match no stored customer are an edit of the picked one, such as a corrected name.
+  const isSameCustomer = (formCustomer?.id ?? form.customerId) === customerId;
   // A continuation that was changed to another customer opens a new case. A task's case is set by the office.
   if (!isSameCustomer && !isCorrection && !taskId) return { caseId: id, caseTitle: null, previous: null };
   return { caseId, caseTitle, previous: { ...previous, canBeCorrected: !isReplaced } };

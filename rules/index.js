@@ -1,6 +1,7 @@
 export * from './companySchema.js';
 export * from './fields.js';
 export * from './limits.js';
+export * from './phoneNumbers.js';
 export * from './quantity.js';
 export * from './reportSchema.js';
 export * from './search.js';

@@ -1,4 +1,4 @@
-import { formatClock, formatDay, toTimestamp } from '@fieldslip/rules';
+import { formatClock, formatDay, parsePhoneNumbers, toTimestamp } from '@fieldslip/rules';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,16 +62,17 @@ export default function TaskCard({ task, now, onPress, onCall }) {
           )}
           {Boolean(phone || isTruncated) && (
             <View style={[layout.wrap, styles.actions]}>
-              {Boolean(phone) && (
+              {parsePhoneNumbers(phone).map(({ number, label }, index) => (
                 <Button
+                  key={index}
                   kind="text"
                   icon="phone-outline"
-                  aria-label={t('sync.tasks.call', { phone })}
-                  onPress={() => onCall(phone)}
+                  aria-label={t('sync.tasks.call', { phone: label })}
+                  onPress={() => onCall(number)}
                 >
-                  {phone}
+                  {label}
                 </Button>
-              )}
+              ))}
               {isTruncated && (
                 <Button kind="text" onPress={() => setIsExpanded(true)}>
                   {t('sync.tasks.wholeNote')}

@@ -1,3 +1,4 @@
+import { parsePhoneNumbers } from '@fieldslip/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -9,7 +10,7 @@ import layout from '../../styles/layout.js';
 
 export default function ContactCard({ customer: { name, vatNumber, address, phone, email } }) {
   const { t } = useTranslation();
-  const call = useCall();
+  const callPhone = useCall();
   const lines = [
     ['card-account-details-outline', vatNumber && t('customers.vat', { vatNumber })],
     ['map-marker-outline', address],
@@ -29,11 +30,11 @@ export default function ContactCard({ customer: { name, vatNumber, address, phon
           </Text>
         </View>
       ))}
-      {Boolean(phone) && (
-        <Button kind="outlined" icon="phone-outline" onPress={() => call(phone)}>
-          {t('customers.call', { phone })}
+      {parsePhoneNumbers(phone).map(({ number, label }, index) => (
+        <Button key={index} kind="outlined" icon="phone-outline" onPress={() => callPhone(number)}>
+          {t('customers.call', { phone: label })}
         </Button>
-      )}
+      ))}
     </SectionCard>
   );
 }

@@ -221,7 +221,11 @@ test('erasing a customer keeps the other records of a namesake whom a corrected 
   assert.equal((await office.fetchPhoneTasks()).length, 1);
 });
 
-const TASK_CONTACTS = { 'work site': { address: 'Αποθήκη Β' }, 'phone number': { phone: '690 000 0077' } };
+const TASK_CONTACTS = {
+  'work site': { address: 'Αποθήκη Β' },
+  'phone number': { phone: '690 000 0077' },
+  'second phone number': { phone: '2100000001, +30 6900000077' },
+};
 for (const [detail, taskValues] of Object.entries(TASK_CONTACTS)) {
   for (const section of ['reports', 'tasks']) {
     test(`erasing from ${section} removes a report and a task that share a name and a ${detail}`, async () => {

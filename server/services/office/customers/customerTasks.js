@@ -1,11 +1,13 @@
-import { foldText } from '@fieldslip/rules';
+import { foldText, parsePhoneNumbers } from '@fieldslip/rules';
 import { Op } from 'sequelize';
 import { hashNameAndAddress } from '../reportIndex/entries.js';
 import { getDistinctValues, matchAnyField } from './queries.js';
 
-/** The name of a report's or task's customer, paired with each of its address, work site and phone number. */
+const GREEK_COUNTRY_CODE = /^(\+|00)30/;
+
+/** The name of a report's or task's customer, paired with each of its address, work site and phone numbers. */
 const getContactKeys = ({ customerName, address, siteAddress, phone }) =>
-  [address, siteAddress, phone?.replace(/\D/g, '')]
+  [address, siteAddress, ...parsePhoneNumbers(phone).map(({ number }) => number.replace(GREEK_COUNTRY_CODE, ''))]
     .map((detail) => foldText(detail ?? ''))
     .filter(Boolean)
     .map((detail) => `${foldText(customerName)}\n${detail}`);
@@ -21,12 +23,12 @@ export function createCustomerTasks({ database: { Task }, listEntries, listConta
   /** The only customer with the task's name whose reports completed `task` or share a contact key with it, or null. */
   async function findByTaskContact(task) {
     const { companyId, customerName, vatNumber } = task;
-    const namesakes = (await listEntries({ companyId, customerName })).filter(
+    const sameNameEntries = (await listEntries({ companyId, customerName })).filter(
       ({ customerVat }) => !vatNumber || !customerVat,
     );
     const matches = [
-      ...namesakes.filter(({ taskId }) => taskId === task.id),
-      ...(await listContacts(companyId, namesakes)).filter(createContactMatcher([task])),
+      ...sameNameEntries.filter(({ taskId }) => taskId === task.id),
+      ...(await listContacts(companyId, sameNameEntries)).filter(createContactMatcher([task])),
     ];
     if (matches.length === 0) return null;
     const customer = await findByReport(companyId, matches[0].id);

@@ -29,8 +29,8 @@ test('autosave: a draft is intact after a restart, including the focused field',
 });
 
 test('autosave: going to the background saves without waiting for the debounce', async ({ phone, editor }) => {
-  await editor.field('diagnosis').focus();
   await phone.clock.pauseAt(Date.now() + 60_000);
+  await editor.field('diagnosis').focus();
   await phone.keyboard.insertText(DIAGNOSIS);
   expect(await editor.storedForm()).toMatchObject({ diagnosis: '' });
 

@@ -59,7 +59,7 @@ test('a rejected upload is counted on Home with its reason until Retry sends it'
   await finalizeNewReport(phone);
   await expect(getUploadStatus(phone)).toContainText('Upload failed');
   await getButton(phone, 'Back').click();
-  await expect(phone.getByRole('alert')).toContainText(/1 unsent report.*too large/);
+  await expect(phone.getByRole('alert').filter({ hasText: 'unsent' })).toContainText(/1 unsent report.*too large/);
 
   await getButton(phone, 'Retry').click();
   await expect.poll(() => countOfficeReports(server, office)).toBe(1);

@@ -32,7 +32,7 @@ async function sheetsOf(source, limits) {
  * @param columns `{ field: { headings, label, append } }`. The first of `headings` that is present is read, and a
  *   `label` makes it required. The columns of `append.headings` are joined to it with `append.separator`; with
  *   `append.after`, only if it has one of those headings.
- * @param options `mostUnpackedBytes`, and `onIgnoredCell(heading)` for each non-empty cell that no field reads
+ * @param options `maxUnpackedBytes`, and `onIgnoredCell(heading)` for each non-empty cell that no field reads
  */
 export async function* readTable(source, columns, { onIgnoredCell, ...limits } = {}) {
   const headings = createHeadings(columns);

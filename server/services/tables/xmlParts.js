@@ -41,7 +41,7 @@ async function* parseInChunks(chunks, { onOpen, onClose }) {
 }
 
 /** The XML files in a zip, given by its path or its bytes. A damaged one throws a TableError. */
-export async function openXmlParts(source, { mostUnpackedBytes = Infinity }) {
+export async function openXmlParts(source, { maxUnpackedBytes = Infinity }) {
   const entries = new Map();
   const entryAt = (path) => entries.get(path?.toLowerCase());
   let unpackedBytes = 0;
@@ -62,7 +62,7 @@ export async function openXmlParts(source, { mostUnpackedBytes = Infinity }) {
       const entry = entryAt(path);
       if (!entry) throw unreadable();
       unpackedBytes += entry.uncompressedSize;
-      if (unpackedBytes > mostUnpackedBytes) throw new TableError('unpacksTooLarge');
+      if (unpackedBytes > maxUnpackedBytes) throw new TableError('unpacksTooLarge');
       yield* parseInChunks(await zip.openReadStreamPromise(entry), handlers);
     } catch (cause) {
       throw unreadable(cause);

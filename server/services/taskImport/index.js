@@ -45,7 +45,7 @@ export function createTaskImport({ config: { limits }, database: { sequelize, Co
     const onIgnoredCell = (heading) => ignoredHeadings.add(heading.slice(0, MAX_HEADING_LENGTH));
     let characterCount = 0;
     for await (const batch of readTable(bytes, TASK_COLUMNS, {
-      mostUnpackedBytes: MAX_UNPACKED_BYTES,
+      maxUnpackedBytes: MAX_UNPACKED_BYTES,
       onIgnoredCell,
     })) {
       for (const row of batch) {

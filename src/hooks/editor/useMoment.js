@@ -23,7 +23,7 @@ export default function useMoment(name) {
     pickTime: (time) => form.set(name, mergeChanges({ time })),
 
     /** Shows `930` as it was understood: `09:30`. */
-    tidyTime: () => form.set(`${name}.time`, parseClock(getMoment().time) ?? getMoment().time),
+    normalizeTime: () => form.set(`${name}.time`, parseClock(getMoment().time) ?? getMoment().time),
 
     pickDate(date) {
       if (date !== getMoment().date) setMoment(mergeChanges({ date }));

@@ -2,7 +2,7 @@ import { fileNamePart } from '@fieldslip/rules';
 import i18n from '../../../i18n.js';
 import AppError from '../../helpers/AppError.js';
 import { SHARE_FOLDER } from '../storage/createTrash.js';
-import createKeptPdfs from './keptPdfs.js';
+import createPdfStore from './createPdfStore.js';
 import createPrintQueue from './printQueue.js';
 import readPictures from './readPictures.js';
 import renderReportHtml from './reportHtml.js';
@@ -20,7 +20,7 @@ export default function createPdf(core) {
   const { device, reports, signing } = core;
   const { files, printer, sharing } = device;
   const enqueuePrint = createPrintQueue(device);
-  const kept = createKeptPdfs(core);
+  const pdfStore = createPdfStore(core);
   const pendingJobs = new Map();
 
   const renderHtml = async ({ document, images }) =>
@@ -44,10 +44,10 @@ export default function createPdf(core) {
 
   const renderSignedHtml = async (reportId) => renderHtml(await getSignedReport(reportId));
 
-  const printAndStore = (reportId, html) => printHtml(html, (uri) => kept.storePdf(reportId, uri));
+  const printAndStore = (reportId, html) => printHtml(html, (uri) => pdfStore.storePdf(reportId, uri));
 
   const findOrPrint = async (reportId, getHtml) =>
-    (await kept.findPdf(reportId)) ?? printAndStore(reportId, await getHtml());
+    (await pdfStore.findPdf(reportId)) ?? printAndStore(reportId, await getHtml());
 
   /** Lists a job until `pathPromise` settles, so that concurrent callers share one print. */
   function registerJob(reportId, { pathPromise, htmlPromise }) {

@@ -25,7 +25,7 @@ export function createReminders({ database, device, settings }) {
   let renewals = 0;
   let hasFailed = false;
 
-  async function withdraw(reminderId) {
+  async function cancelReminder(reminderId) {
     await reminders.cancel(reminderId);
     await database.run(
       'UPDATE assigned_tasks SET reminderId = NULL, reminderAt = NULL, reminderDueAt = NULL WHERE reminderId = ?',
@@ -46,14 +46,14 @@ export function createReminders({ database, device, settings }) {
   }
 
   async function apply(tasks, leadMinutes) {
-    const wantedIds = new Set(tasks.map(({ reminderId }) => reminderId));
-    for (const id of await reminders.scheduledIds()) if (!wantedIds.has(id)) await withdraw(id);
+    const expectedIds = new Set(tasks.map(({ reminderId }) => reminderId));
+    for (const id of await reminders.scheduledIds()) if (!expectedIds.has(id)) await cancelReminder(id);
     for (const task of tasks) await remind(task, leadMinutes);
   }
 
   // A presented notification shows the customer's name and address, so it must not outlast its open task.
-  async function dismissClosedTasks(openIds) {
-    for (const id of await reminders.presentedIds()) if (!openIds.includes(id)) await withdraw(id);
+  async function dismissStaleReminders(openIds) {
+    for (const id of await reminders.presentedIds()) if (!openIds.includes(id)) await cancelReminder(id);
   }
 
   const update = coalesce(async () => {
@@ -67,7 +67,7 @@ export function createReminders({ database, device, settings }) {
     lastPlan = plan;
     try {
       await apply(tasks.length > 0 && (await reminders.permission()) === 'granted' ? tasks : [], leadMinutes);
-      await dismissClosedTasks(openIds);
+      await dismissStaleReminders(openIds);
       hasFailed = false;
     } catch {
       hasFailed = true;

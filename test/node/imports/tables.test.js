@@ -141,7 +141,7 @@ test('a file that is no such table is refused with its cause', async () => {
 
 test('a small workbook that unpacks to a huge or bottomless one is refused', async () => {
   const wide = rawXlsx({ sheet: `<worksheet>${'<row/>'.repeat(200000)}</worksheet>` });
-  await assert.rejects(read(wide, { mostUnpackedBytes: 1e6 }), refusal('unpacksTooLarge'));
+  await assert.rejects(read(wide, { maxUnpackedBytes: 1e6 }), refusal('unpacksTooLarge'));
   await assert.rejects(read(rawXlsx({ sheet: '<a><b/>'.repeat(200000) })), refusal('unreadable'));
   await assert.rejects(read(rawXlsx({ sheet: `<a>${'x'.repeat(5e6)}</a>` })), refusal('unreadable'));
 });

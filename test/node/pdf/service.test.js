@@ -3,6 +3,7 @@ import { afterEach, test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import i18n from '../../../i18n.js';
 import { at, startPhone } from '../../support/phone.js';
+import { waitUntil } from '../../support/polling.js';
 
 afterEach(() => i18n.changeLanguage('en'));
 
@@ -21,10 +22,6 @@ function holdPrints(printer) {
   const held = [];
   printer.toPdf = (html) => new Promise((resolve) => held.push(() => resolve(toPdf(html))));
   return held;
-}
-
-async function until(condition) {
-  while (!condition()) await nextTurn();
 }
 
 test('a report is printed once, however many ask and when', async (t) => {
@@ -79,7 +76,7 @@ test('a failure of the print that started at the commit does not reject finalize
   const toPdf = t.mock.method(phone.device.printer, 'toPdf', () => Promise.reject(new Error('Renderer crashed')));
 
   const { number } = await phone.signing.finalize(draftId, { onCommit: phone.pdf.startPrinting });
-  await until(() => toPdf.mock.callCount() === 1);
+  await waitUntil(() => toPdf.mock.callCount() === 1);
 
   assert.equal(number, 'A1');
 });
@@ -106,7 +103,7 @@ test('half a file left by a crash is never taken for the PDF', async (t) => {
   const neverFinishes = () => new Promise(() => files.write(path, whole.slice(0, 20)));
   t.mock.method(files, 'adopt', neverFinishes, { times: 1 });
   pdf.ensure(id);
-  await until(() => files.stored.has(path));
+  await waitUntil(() => files.stored.has(path));
 
   assert.deepEqual(await files.read(await (await restart()).pdf.ensure(id)), whole);
 });
@@ -132,13 +129,13 @@ test('prints take turns, and one that hangs gives way to the next', async (t) =>
   t.mock.timers.enable({ apis: ['setTimeout'] });
 
   const [hanging, waiting] = [pdf.ensure(id), pdf.ensure(other.id)];
-  await until(() => held.length > 0);
+  await waitUntil(() => held.length > 0);
   await nextTurn();
   assert.equal(held.length, 1);
 
   t.mock.timers.runAll();
   await assert.rejects(hanging, { code: 'pdf.printFailed' });
-  await until(() => held.length === 2);
+  await waitUntil(() => held.length === 2);
   held.forEach((finish) => finish());
   assert.deepEqual([await waiting], pdfFiles(files));
 });
@@ -147,7 +144,7 @@ test('deleting all data during a print leaves no PDF behind', async () => {
   const { id, pdf, printer, files, wipe } = await phoneWithReport();
   const held = holdPrints(printer);
   const printing = pdf.ensure(id);
-  await until(() => held.length > 0);
+  await waitUntil(() => held.length > 0);
 
   await wipe();
   held[0]();

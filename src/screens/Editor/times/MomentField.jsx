@@ -21,7 +21,7 @@ export default function MomentField({ name, next }) {
   const { t } = useTranslation();
   const device = useDevice();
   const { fontScale } = useWindowDimensions();
-  const { date, time, setNow, typeTime, pickTime, tidyTime, pickDate } = useMoment(name);
+  const { date, time, setNow, typeTime, pickTime, normalizeTime, pickDate } = useMoment(name);
   const isLocked = useIsLocked();
   const [isPicking, setIsPicking] = useState(false);
   const path = `${name}.time`;
@@ -58,7 +58,7 @@ export default function MomentField({ name, next }) {
           hideErrorText
           action={{ icon: 'clock-outline', label: getLabel('pick'), onPress: openPicker }}
           onChangeText={typeTime}
-          onBlur={tidyTime}
+          onBlur={normalizeTime}
           style={{ flexGrow: 1, flexBasis: TIME_MIN_WIDTH * fontScale }}
         />
       </View>

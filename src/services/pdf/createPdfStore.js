@@ -5,7 +5,7 @@ import { isCompletePdf } from '../storage/isCompletePdf.js';
 const UPDATE_PDF_PATH = 'UPDATE reports SET pdfPath = ? WHERE id = ?';
 
 /** The PDFs of signed reports. A row names its file only once that is whole, and no file outlives its report. */
-export default function createKeptPdfs({ database, device: { files }, trash }) {
+export default function createPdfStore({ database, device: { files }, trash }) {
   async function readPdfPath(reportId) {
     const row = await database.first('SELECT pdfPath FROM reports WHERE id = ?', [reportId]);
     if (!row) throw new AppError('errors.reportGone');

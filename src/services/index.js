@@ -18,11 +18,13 @@ import { openSettings } from './settings/openSettings.js';
 import { createTrash } from './storage/createTrash.js';
 import { sweep } from './storage/sweep.js';
 import { finishWipe, wipe } from './storage/wipe.js';
+import { createPendingCodes } from './sync/createPendingCodes.js';
 import { createSync } from './sync/index.js';
 
 // Each is handed those before it.
 const FACTORIES = {
   trash: createTrash,
+  pendingCodes: createPendingCodes,
   companies: createCompanies,
   colleagues: createColleagues,
   draftStore: createDraftStore,

@@ -3,7 +3,7 @@ import { LOGO_PNG } from '../support/phone.js';
 import { activeCompany, addCompany, openTab } from './support/companies.js';
 import { barcodePng } from './support/fakeCamera.js';
 import { createCompany } from './support/office.js';
-import { COMPANY_NAME, expect, getButton, getNotice, renderSetupCode, test } from './support/sync.js';
+import { COMPANY_NAME, expect, getButton, getNotice, renderSetupCode, scanAndConfirm, test } from './support/sync.js';
 
 async function pickGalleryImage(phone, png) {
   const fileChooser = phone.waitForEvent('filechooser');
@@ -111,4 +111,24 @@ test('a build without a backend address adds the company and says why it cannot 
   await getButton(phone, 'Confirm').click();
   await expect(activeCompany(phone)).toContainText('A1-1');
   await expect(getNotice(phone, 'Not updated')).toContainText('has no server address');
+});
+
+test('a revoked code for a connected company is refused with a message', async ({
+  openPhone,
+  server,
+  camera,
+  office,
+  watchdog,
+}) => {
+  watchdog.expectFailedRequest(/\/tasks$/);
+  const phone = await openPhone({ apiUrl: server.url });
+  await getButton(phone, 'Scan QR code').click();
+  await pickGalleryImage(phone, await renderSetupCode(await office.reissueCode()));
+  await getButton(phone, 'Confirm').click();
+  await openTab(phone, 'Companies');
+
+  await camera.show(await renderSetupCode(office.code));
+  await scanAndConfirm(phone);
+
+  await expect(phone.getByRole('alert')).toContainText('This phone keeps the one it has');
 });

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../core/toasts.js';
 import useAction from '../useAction.js';
 
-function getResultToast({ name, refreshProblem }, t) {
-  if (!refreshProblem) return { kind: 'success', text: t('sync.scan.ready', { name }) };
+function getResultToast({ name, refreshProblem }, codeStatus, t) {
+  if (codeStatus === 'pending') return { kind: 'info', text: t('sync.scan.pending') };
   if (refreshProblem === 'unauthorized') return { kind: 'error', text: t('sync.scan.withdrawn') };
+  if (codeStatus === 'discarded') return { kind: 'error', text: t('sync.scan.discarded') };
+  if (!refreshProblem) return { kind: 'success', text: t('sync.scan.ready', { name }) };
   return { kind: 'info', text: t('sync.scan.readyUnconnected', { name }) };
 }
 
@@ -15,7 +17,7 @@ export default function useLinkCompany() {
   const navigation = useNavigation();
   return useAction(async ({ companies, sync }, code, choices) => {
     const company = await companies.get(await sync.link(code, choices));
-    showToast(getResultToast(company, t));
+    showToast(getResultToast(company, await sync.getCodeStatus(company.id, code), t));
     if (navigation.isFocused()) navigation.goBack();
     // Also when already granted: the request creates the Android notification channel.
     const shouldRequestPermission = company.hasPortal && (await sync.reminderState()) !== 'denied';

@@ -22,7 +22,7 @@ async function refuseUsedNumber(tx, company) {
   throw new AppError('errors.numberUsed', { values: { number: company.prefix + company.nextNumber, next: sequence } });
 }
 
-export function createCompanies({ database, device, trash }) {
+export function createCompanies({ database, device, pendingCodes, trash }) {
   const withNextNumber = async (company) =>
     company && { ...company, nextReportNumber: (await nextFreeNumber(database, company)).number };
 
@@ -89,13 +89,15 @@ export function createCompanies({ database, device, trash }) {
     },
 
     /** Forgets the token and the tasks. Signed reports, what is still owed and the counter stay. */
-    remove: (id) =>
-      database.transaction(async (tx) => {
+    async remove(id) {
+      await database.transaction(async (tx) => {
         const { drafts } = await removalFactsOf(tx, id);
         if (drafts > 0) throw new AppError('errors.companyHasDrafts', { values: { count: drafts } });
         await tx.run('DELETE FROM assigned_tasks WHERE companyId = ?', [id]);
         await tx.update('companies', id, { portalToken: null, removedAt: toTimestamp(device.now()) });
-      }),
+      });
+      await pendingCodes.clear(id);
+    },
 
     async restore(id) {
       await database.run('UPDATE companies SET removedAt = NULL WHERE id = ?', [id]);

@@ -1,7 +1,9 @@
 import BackendError from '../api/BackendError.js';
 import { readCompany } from '../companies/companyRows.js';
 import { coalesce } from './coalesce.js';
+import { refusalOf } from './errands/refusals.js';
 import { installationIdOf } from './installation.js';
+import { storeCode } from './setupCodes.js';
 import { reportedTaskIds, storeTasks } from './taskRows.js';
 
 const isUnauthorized = (failure) => failure.kind === 'unauthorized';
@@ -22,14 +24,16 @@ async function storeGrantedPrefix(database, companyId, roster) {
 
 /** Fetches rosters and tasks. A failure leaves the stored copy, and is noted on the company for Home's hint. */
 export function createRefresher(core, { signal }) {
-  const { backend, database, device } = core;
+  const { backend, database, device, pendingCodes } = core;
   const refreshers = new Map();
 
-  /** An answer counts only while the company still holds the token that asked. */
+  /** Runs `write` only if the company still holds the token that it had at the request. Resolves to whether it ran. */
   const whileLinked = ({ id, portalToken }, write) =>
     database.transaction(async (tx) => {
       const company = await readCompany(tx, id);
-      if (!signal.aborted && company?.portalToken === portalToken) await write(tx, company);
+      const isLinked = !signal.aborted && company?.portalToken === portalToken;
+      if (isLinked) await write(tx, company);
+      return isLinked;
     });
 
   async function fetchRoster(company) {
@@ -46,6 +50,24 @@ export function createRefresher(core, { signal }) {
     await whileLinked(company, (tx) => storeTasks(tx, company.id, tasks, reportedIds));
   }
 
+  /** Stores the newest pending code that the office accepts, and discards the older and the revoked ones. */
+  async function verifyPendingCodes(id) {
+    const codes = await pendingCodes.list(id);
+    if (codes.length === 0 || !(await device.network.isConnected())) return;
+    const company = await readCompany(database, id);
+    if (!company?.portalToken) return;
+    for (const code of codes) {
+      // Unlike a roster request, this one does not claim the code's prefix.
+      const refusal = await refusalOf(backend.tasks.list({ ...company, portalToken: code.portalToken }, { signal }));
+      if (!refusal) {
+        const isStored = await whileLinked(company, (tx) => storeCode(tx, device, code));
+        if (isStored) await pendingCodes.remove(id, codes);
+        return;
+      }
+      if (isUnauthorized(refusal)) await pendingCodes.remove(id, [code]);
+    }
+  }
+
   async function failureToFetch(company) {
     if (backend.hasAddress && !(await device.network.isConnected())) return new BackendError('unreachable');
     const results = await Promise.allSettled([fetchRoster(company), fetchTasks(company)]);
@@ -54,6 +76,8 @@ export function createRefresher(core, { signal }) {
   }
 
   async function refreshOnce(id) {
+    // After a failure the codes stay pending for the next refresh, and the current token stays in use.
+    await verifyPendingCodes(id).catch(() => {});
     const company = await readCompany(database, id);
     if (!company?.portalToken || signal.aborted) return null;
     const failure = await failureToFetch(company);

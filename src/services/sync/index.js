@@ -1,7 +1,7 @@
 import { createListeners } from '../../helpers/listeners.js';
 import { companyStatus, reportStatus } from './deliveryStatus.js';
 import { requeueRefused } from './errands/refusals.js';
-import { previewCode, readGalleryCodes, storeCode } from './setupCodes.js';
+import { confirmCode, getCodeStatus, previewCode, readGalleryCodes } from './setupCodes.js';
 import { startSession } from './startSession.js';
 import { listTasks, openTaskCounts } from './taskRows.js';
 
@@ -60,11 +60,13 @@ export function createSync(core) {
 
     /** Confirms a code and answers its company's id. It waits for the roster, which brings this phone's own prefix. */
     async link(code, choices) {
-      const id = await writeAndSend((tx) => storeCode(tx, device, code, choices));
+      const id = await writeAndSend((tx) => confirmCode(tx, core, code, choices));
       await session?.refresh(id);
       await settings.update({ activeCompanyId: id });
       return id;
     },
+
+    getCodeStatus: (companyId, code) => getCodeStatus(core, companyId, code),
 
     tasks: (companyId) => listTasks(database, companyId),
     openTaskCounts: () => openTaskCounts(database),

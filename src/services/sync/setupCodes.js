@@ -1,6 +1,6 @@
 import { normalizeVat, readSetupCode, toTimestamp } from '@fieldslip/rules';
 import AppError from '../../helpers/AppError.js';
-import { matchCompany } from '../companies/companyRows.js';
+import { matchCompany, readCompany } from '../companies/companyRows.js';
 import { requeueRefused } from './errands/refusals.js';
 
 const matchOf = (tx, { companyId, vatNumber }) =>
@@ -58,4 +58,37 @@ export async function storeCode(tx, device, code, { uploads, isSameCompany } = {
   else await tx.insert('companies', { id, createdAt: toTimestamp(device.now()), ...columns });
   await requeueRefused(tx, id);
   return id;
+}
+
+/** Whether storing `code` would replace a token that the office has not refused. */
+const replacesWorkingToken = (code, company) =>
+  Boolean(code.portalToken && company?.portalToken) &&
+  code.portalToken !== company.portalToken &&
+  company.refreshProblem !== 'unauthorized';
+
+/**
+ * Applies a confirmed code and resolves to its company's id. A code has no date and may be a revoked one, so one that
+ * would replace a working token is only queued: the refresher stores it once the office accepts it.
+ */
+export async function confirmCode(tx, { backend, device, pendingCodes }, code, choices = {}) {
+  const match = await matchOf(tx, code);
+  const company = match && !match.needsConfirmation ? match.company : null;
+  if (backend.hasAddress && replacesWorkingToken(code, company)) {
+    await tx.update('companies', company.id, { portalEnabled: choices.uploads ?? company.portalEnabled });
+    await pendingCodes.add(company.id, code);
+    return company.id;
+  }
+  const id = await storeCode(tx, device, code, choices);
+  // Queued as well, so that it takes precedence over the codes that were scanned before it.
+  if (code.portalToken && (await pendingCodes.list(id)).length > 0) await pendingCodes.add(id, code);
+  return id;
+}
+
+/** Resolves to what became of a confirmed code: 'stored', 'pending' or 'discarded'. */
+export async function getCodeStatus({ database, pendingCodes }, companyId, { portalToken }) {
+  // Read first, because an accepted code is stored before it leaves the queue.
+  const isPending = (await pendingCodes.list(companyId)).some((code) => code.portalToken === portalToken);
+  const company = await readCompany(database, companyId);
+  if (!portalToken || portalToken === company.portalToken) return 'stored';
+  return isPending ? 'pending' : 'discarded';
 }

@@ -15,6 +15,7 @@ import { createPhotos } from './reports/createPhotos.js';
 import { createReports } from './reports/createReports.js';
 import { createSigning } from './reports/createSigning.js';
 import { openSettings } from './settings/openSettings.js';
+import { createRestoreChecks } from './storage/createRestoreChecks.js';
 import { createTrash } from './storage/createTrash.js';
 import { sweep } from './storage/sweep.js';
 import { finishWipe, wipe } from './storage/wipe.js';
@@ -24,6 +25,7 @@ import { createSync } from './sync/index.js';
 // Each is handed those before it.
 const FACTORIES = {
   trash: createTrash,
+  restoreChecks: createRestoreChecks,
   pendingCodes: createPendingCodes,
   companies: createCompanies,
   colleagues: createColleagues,

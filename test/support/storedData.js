@@ -9,9 +9,9 @@ export async function storedRows({ database }) {
   return rows;
 }
 
-/** Every file outside the cache, by its path. */
+/** Every file, by its path, except the cache and the checklists of a restore. */
 export const storedFiles = ({ device }) =>
-  new Map([...device.files.stored].filter(([path]) => !path.startsWith('cache/')));
+  new Map([...device.files.stored].filter(([path]) => !/^(cache|restores)\//.test(path)));
 
 export const storedData = async (phone) => ({
   rows: await storedRows(phone),

@@ -11,6 +11,7 @@ import useSettings from '../../hooks/useSettings.js';
 import Screen from '../Screen.jsx';
 import FailureNotice from './FailureNotice.jsx';
 import OnlyHereNotice from './OnlyHereNotice.jsx';
+import RestoreAgainNotice from './RestoreAgainNotice.jsx';
 
 /** The main action is Back up, or Restore while the phone has no data. */
 export default function Overview({ saving, restoring: { pick }, failure }) {
@@ -34,6 +35,7 @@ export default function Overview({ saving, restoring: { pick }, failure }) {
     <Screen title={t('settings.backup.title')} footer={facts.data && (hasData ? backUpButton : pickButton)}>
       <LoadState query={facts}>
         {failure && <FailureNotice {...failure} />}
+        <RestoreAgainNotice onRestore={pick.run} />
         {hasData ? (
           <>
             <SectionCard title={t('backup.save.title')} icon="archive-outline">

@@ -8,7 +8,7 @@ import LoadState from '../../components/molecules/LoadState.jsx';
 import useRefresh from '../../hooks/sync/useRefresh.js';
 import useActiveCompany from '../../hooks/useActiveCompany.js';
 import useOpenDraft from '../../hooks/useOpenDraft.js';
-import { BackupHint } from '../Backup/index.js';
+import { BackupHint, RestoreAgainNotice } from '../Backup/index.js';
 import { AddCompanyButtons } from '../Companies/index.js';
 import Screen from '../Screen.jsx';
 import { TaskList, UnsentNotice } from '../Setup/index.js';
@@ -54,6 +54,7 @@ export default function HomeScreen({ navigation }) {
       scrollProps={{ refreshControl }}
     >
       <LoadState query={query}>
+        <RestoreAgainNotice onRestore={() => navigation.navigate('Backup')} />
         {company ? (
           <>
             <CompanySwitcher company={company} companies={companies} onSelect={select} />

@@ -4,6 +4,9 @@
 // Linux flushes written data after about 30 seconds by default.
 const RETENTION_MS = 5 * 60 * 1000;
 
+/** Whether the system has had the time to flush a file that was written at `writtenAtMs`. */
+export const isFlushed = (device, writtenAtMs) => Math.abs(device.now().getTime() - writtenAtMs) > RETENTION_MS;
+
 const deleteExpiredEntries = (tx, device) =>
   tx.run('DELETE FROM file_journal WHERE abs(? - writtenAtMs) > ?', [device.now().getTime(), RETENTION_MS]);
 

@@ -1,19 +1,29 @@
 import { imagePaths } from '../../reports/reportFiles.js';
 import { listFiles } from '../archive/layout.js';
 
+export const listImages = (archivedReport) => listFiles('reports', archivedReport).filter(({ isPdf }) => !isPdf);
+
 /**
  * Rewrites the missing or truncated images of a report that the phone already has, as after a power cut during a
- * restore. An image with other content is never replaced.
+ * restore, and resolves to their files. An image with other content is never replaced.
  */
 export async function repairImages({ archive, device: { files }, reports }, archivedReport) {
-  for (const file of listFiles('reports', archivedReport).filter(({ isPdf }) => !isPdf)) {
+  const repairedFiles = [];
+  for (const file of listImages(archivedReport)) {
     const localSize = (await files.exists(file.path)) ? await files.size(file.path) : 0;
     if (localSize >= file.digest.size) continue;
 
-    const { images } = await reports.get(archivedReport.document.id);
+    const { images, pdfPath } = await reports.get(archivedReport.document.id);
     const archivedBytes = await archive.readFile(file);
     const localBytes = localSize > 0 ? await files.read(file.path) : [];
-    const isTruncated = localBytes.every((byte, index) => byte === archivedBytes[index]);
-    if (isTruncated && imagePaths(images).includes(file.path)) await files.write(file.path, archivedBytes);
+    // A block that never reached the disk reads as zeros.
+    const isTruncated = localBytes.every((byte, index) => byte === archivedBytes[index] || byte === 0);
+    if (!isTruncated || !imagePaths(images).includes(file.path)) continue;
+
+    // The PDF may have been printed from the damaged image. A missing one is printed again before any use.
+    if (pdfPath) await files.remove(pdfPath);
+    await files.write(file.path, archivedBytes);
+    repairedFiles.push(file);
   }
+  return repairedFiles;
 }

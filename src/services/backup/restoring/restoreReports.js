@@ -1,7 +1,7 @@
 import { storeSignedReport } from '../../reports/signedReports.js';
 import { storeWithFiles } from '../../reports/storeWithFiles.js';
 import { listFiles } from '../archive/layout.js';
-import { repairImages } from './repairImages.js';
+import { listImages, repairImages } from './repairImages.js';
 import { restoreCase, restoreCustomer } from './restoreCustomers.js';
 import { moveDraftAside } from './restoreDrafts.js';
 
@@ -56,9 +56,11 @@ const catchUpUpload = (tx, { document, status, uploadState }) =>
     document.id,
   ]);
 
+const listSizes = (files) => files.map(({ path, digest }) => ({ path, size: digest.size }));
+
 /** Adds the signed reports of `page` whose ids are not on the phone, in one transaction. */
 export async function restoreReports(restore, page) {
-  const { database, outcome, advance } = restore;
+  const { archive, database, restoreChecks, outcome, advance } = restore;
   const newReports = new Map(page.map((report) => [report.document.id, report]));
   const idsJson = JSON.stringify([...newReports.keys()]);
   const existingReports = [];
@@ -71,8 +73,10 @@ export async function restoreReports(restore, page) {
       newReports.delete(id);
     }
   }
+  const writtenImages = new Map([...newReports].map(([id, report]) => [id, listSizes(listImages(report))]));
   for (const report of existingReports) {
-    await repairImages(restore, report);
+    const repairedFiles = await repairImages(restore, report);
+    if (repairedFiles.length > 0) writtenImages.set(report.document.id, listSizes(repairedFiles));
     await advance();
   }
 
@@ -87,6 +91,7 @@ export async function restoreReports(restore, page) {
     },
     async writeRows(tx, extractedReports) {
       await insertReports(tx, restore, extractedReports);
+      await restoreChecks.addChecklist(tx, archive.manifest, writtenImages);
       for (const report of existingReports) {
         if (report.uploadState !== 'none') await catchUpUpload(tx, report);
       }

@@ -1,3 +1,4 @@
+import AppError from '../../../helpers/AppError.js';
 import { recordRefusal, refusalOf } from './refusals.js';
 
 // A missing token, a removed company or switching uploads off pauses a report. It stays owed.
@@ -5,8 +6,10 @@ const SENDABLE = `FROM reports JOIN companies ON companies.id = companyId
   WHERE uploadState = 'pending' AND portalEnabled AND portalToken IS NOT NULL AND removedAt IS NULL`;
 
 /** Signed reports that the office is owed, the newest first. */
-export function uploads({ backend, database, device: { files }, pdf, reports }) {
+export function uploads({ backend, database, device: { files }, pdf, reports, restoreChecks }) {
   async function partsOf(id) {
+    // The office keeps the first files that it receives for a report.
+    if (await restoreChecks.hasDamagedImages(id)) throw new AppError('backup.damaged.report');
     const pdfPath = await pdf.ensure(id);
     const { document, images } = await reports.get(id);
     const photoPart = ({ path }, index) =>

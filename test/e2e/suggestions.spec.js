@@ -46,6 +46,20 @@ test('suggestions: an existing customer is found by part of the name', async ({ 
   await expect.poll(editor.storedForm).toMatchObject({ customer: KNOWN_CUSTOMER });
 });
 
+test('suggestions: the badge of a picked customer follows the edits', async ({ openDraftWithHistory }) => {
+  const editor = await openDraftWithHistory();
+  const section = editor.section('customer');
+  await editor.enter({ name: 'παραδειγμα' });
+  await editor.suggestions.click();
+  await expect(section).toContainText('Existing customer');
+
+  await editor.enter({ name: 'Example Tavern' });
+  await expect(section).toContainText(`Will rename “${KNOWN_CUSTOMER.name}”`);
+
+  await editor.enter({ vatNumber: '' });
+  await expect(section).toContainText('New customer');
+});
+
 test('suggestions: a chip adds the customer’s known equipment', async ({ phone, openDraftWithHistory }) => {
   const editor = await openDraftWithHistory();
   await editor.enter(KNOWN_CUSTOMER);

@@ -7,7 +7,7 @@ import { eraseReports } from '../reports/eraseReports.js';
 import { customerContent } from '../reports/formContent.js';
 import { customerFormSchema } from './customerFormSchema.js';
 import { CUSTOMER_COLUMNS, customerRow, findByVat, matchCustomer, readCustomer } from './customerRows.js';
-import { findFormCustomer } from './formCustomer.js';
+import { findFormCustomer, predictCustomerOutcome } from './formCustomer.js';
 
 // About two screens. Each row also counts its cases, so a larger page delays the first result.
 const SEARCH_PAGE_SIZE = 12;
@@ -56,6 +56,7 @@ export function createCustomers({ database, draftStore, trash }) {
   return {
     get: (id) => requireCustomer(database, id),
     findByVat: (companyId, typed) => findByVat(database, companyId, normalizeVat(typed)),
+    predictOutcome: (companyId, form) => database.snapshot((tx) => predictCustomerOutcome(tx, companyId, form)),
 
     async search({ companyId, query, cursor, limit = SEARCH_PAGE_SIZE }) {
       const words = wordsFilter('searchText', query);

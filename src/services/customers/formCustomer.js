@@ -1,3 +1,4 @@
+import { foldText } from '@fieldslip/rules';
 import { customerContent } from '../reports/formContent.js';
 import { customerRow, matchCustomer, readCustomer } from './customerRows.js';
 
@@ -22,6 +23,14 @@ async function resolveFormCustomer(tx, companyId, form) {
 /** Resolves to the stored customer that `form` refers to, or null. */
 export async function findFormCustomer(tx, companyId, form) {
   return (await resolveFormCustomer(tx, companyId, form)).customer;
+}
+
+/** Resolves to what `saveFormCustomer` would do: `{ kind, storedName }`, with `kind` 'new', 'existing' or 'renamed'. */
+export async function predictCustomerOutcome(tx, companyId, form) {
+  const { customer, changes } = await resolveFormCustomer(tx, companyId, form);
+  if (!customer) return { kind: 'new', storedName: null };
+  const isRenamed = Boolean(changes.name) && foldText(changes.name) !== foldText(customer.name);
+  return { kind: isRenamed ? 'renamed' : 'existing', storedName: customer.name };
 }
 
 /** Inserts or updates the customer of a finalized `form`, and resolves to its id. A blank field clears nothing. */

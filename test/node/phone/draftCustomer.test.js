@@ -86,3 +86,32 @@ test('a follow-up task continues the case of a customer who was renamed on the p
 test("a follow-up task at the customer's own address does not inherit the previous work site", async () => {
   assert.equal((await startFollowUpDraft()).form.siteAddress, '');
 });
+
+/** The form of a draft in which the stored customer was picked and `edits` were then typed. */
+async function createPickedForm(edits) {
+  const fields = createCustomerFields(await phone.customers.get(customerId));
+  return { ...fields, customer: { ...fields.customer, ...edits } };
+}
+
+const predictOutcome = async (edits) => phone.customers.predictOutcome(companyId, await createPickedForm(edits));
+
+test('a picked customer with another address is predicted to stay the same customer', async () => {
+  assert.equal((await predictOutcome({ address: 'Οδός 9' })).kind, 'existing');
+});
+
+test('a picked customer without a VAT number is predicted to be new under another name', async () => {
+  assert.equal((await predictOutcome({ name: 'Ταβέρνα' })).kind, 'new');
+});
+
+test('a picked customer with a VAT number is predicted to be renamed under another name', async () => {
+  await phone.customers.edit(customerId, { ...ORIGINAL_DETAILS, vatNumber: '099900015' });
+
+  assert.deepEqual(await predictOutcome({ name: 'Ταβέρνα' }), { kind: 'renamed', storedName: ORIGINAL_DETAILS.name });
+});
+
+test('a record that was renamed after the pick is not predicted to be renamed back', async () => {
+  const form = await createPickedForm();
+  await phone.customers.edit(customerId, EDITED_DETAILS);
+
+  assert.equal((await phone.customers.predictOutcome(companyId, form)).kind, 'existing');
+});

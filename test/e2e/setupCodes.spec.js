@@ -132,3 +132,26 @@ test('a revoked code for a connected company is refused with a message', async (
 
   await expect(phone.getByRole('alert')).toContainText('This phone keeps the one it has');
 });
+
+test('the toast after a scan stays above the buttons of the Companies tab', async ({ openPhone, office }) => {
+  const phone = await openPhone({ before: (page) => page.clock.install() });
+  await openTab(phone, 'Companies');
+  await getButton(phone, 'Scan QR code').click();
+  await pickGalleryImage(phone, await renderSetupCode(office.code));
+  await getButton(phone, 'Confirm').waitFor();
+  // With the clock paused the toast cannot expire, and its animation advances only in `runFor`.
+  await phone.clock.pauseAt(Date.now() + 60_000);
+
+  await getButton(phone, 'Confirm').click();
+  const toast = phone.getByRole('alert').filter({ hasText: 'is ready' });
+  await toast.waitFor();
+  await getButton(phone, 'Scan QR code').waitFor();
+
+  await expect(async () => {
+    await phone.clock.runFor(100);
+    const toastBox = await toast.boundingBox();
+    const buttonBox = await getButton(phone, 'Scan QR code').boundingBox();
+    // The bar's border and padding, and the toast's margin.
+    expect(buttonBox.y - (toastBox.y + toastBox.height)).toBe(25);
+  }).toPass({ intervals: [100], timeout: 30_000 });
+});

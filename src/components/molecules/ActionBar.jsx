@@ -1,6 +1,9 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegisterBottomBar } from '../../core/bottomBars.js';
 import { spacing } from '../../core/theme.js';
 import layout from '../../styles/layout.js';
 
@@ -8,8 +11,13 @@ import layout from '../../styles/layout.js';
 export default function ActionBar({ bottomInset = 0, children }) {
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const [height, setHeight] = useState(0);
+  useRegisterBottomBar(tabBarHeight + height);
+
   return (
     <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant },

@@ -7,7 +7,7 @@ import Icon from '../atoms/Icon.jsx';
 
 const ICONS = { success: 'check-circle-outline', error: 'alert-circle-outline', info: 'information-outline' };
 
-export default function ToastMessage({ kind, text, action, onHide }) {
+export default function ToastMessage({ kind, text, action, style, onHide }) {
   const { colors } = useTheme();
   const [backgroundColor, color, actionColor] =
     kind === 'error'
@@ -24,7 +24,7 @@ export default function ToastMessage({ kind, text, action, onHide }) {
   };
 
   return (
-    <View role="alert" style={[layout.row, styles.toast, !action && styles.untouchable, { backgroundColor }]}>
+    <View role="alert" style={[layout.row, styles.toast, !action && styles.untouchable, { backgroundColor }, style]}>
       <Icon name={ICONS[kind]} size={20} color={color} />
       <Text variant="bodyLarge" style={[styles.text, { color }]}>
         {text}

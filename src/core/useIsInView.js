@@ -1,0 +1,15 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** Like `useIsFocused`, but also usable in a dialog, which Paper renders outside every screen. */
+export default function useIsInView() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener) => {
+      const unsubscribers = ['focus', 'blur'].map((event) => navigation?.addListener(event, listener));
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}

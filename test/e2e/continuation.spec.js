@@ -91,3 +91,15 @@ test('correction: a 2:30 visit totals 2:30 after two corrections', async ({ phon
   await expect(phone.getByRole('button', { name: 'Replaced' })).toHaveText([/A5/, /A1/]);
   await expect(phone.getByText(/reports? · /)).toHaveText(['3 reports · 7:30', '1 report · 2:30']);
 });
+
+test('correction: one Back leads Home after a continuation and its correction', async ({ phone }) => {
+  await getReportCard(phone, 'A4').click();
+  await phone.getByRole('button', { name: 'Continuation of A4' }).click();
+  await editorOn(phone).fillIn();
+  await signAndFinalize(phone);
+  await finalizeCorrection(phone, 'The compressor is seized');
+
+  await phone.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(phone.getByRole('button', { name: 'New report' })).toBeVisible();
+});

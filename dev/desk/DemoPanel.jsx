@@ -30,8 +30,8 @@ export default function DemoPanel({ apiUrl }) {
         <li>Confirm, tap a task, fill it in, sign and finalize.</li>
         <li>Open the office and paste its key to see the report.</li>
       </ol>
-      <label>
-        <input type="checkbox" onChange={(event) => window.frames[0].preview.setAirplaneMode(event.target.checked)} />{' '}
+      <label className="demo-toggle">
+        <input type="checkbox" onChange={(event) => window.frames[0].preview.setAirplaneMode(event.target.checked)} />
         Airplane mode
       </label>
       {logins.map((login) => (

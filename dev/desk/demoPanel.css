@@ -42,6 +42,20 @@
   background: #ffb61f;
   color: #1f1600;
 }
+.demo-toggle {
+  display: flex;
+  align-items: center;
+  justify-self: start;
+  gap: 8px;
+  font-weight: 600;
+  cursor: pointer;
+}
+.demo-toggle input {
+  width: 20px;
+  height: 20px;
+  margin: 0;
+  accent-color: light-dark(#163e78, #a9c7f7);
+}
 .demo-company {
   display: grid;
   grid-template-columns: 160px minmax(0, 1fr);

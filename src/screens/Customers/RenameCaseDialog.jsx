@@ -11,7 +11,15 @@ function CaseTitleForm({ serviceCase, onClose }) {
   const form = useCaseTitleForm(serviceCase, onClose);
   return (
     <FormikProvider value={form}>
-      <FormikField name="title" label={t('customers.cases.name')} autoFocus onSubmitEditing={form.submitForm} />
+      <FormikField
+        name="title"
+        label={t('customers.cases.name')}
+        autoFocus
+        multiline
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={form.submitForm}
+      />
       <Button kind="filled" loading={form.isSubmitting} onPress={form.submitForm}>
         {t('common.save')}
       </Button>

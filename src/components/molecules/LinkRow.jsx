@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { spacing } from '../../core/theme.js';
+import useLineLimit from '../../core/useLineLimit.js';
 import layout from '../../styles/layout.js';
 import Icon from '../atoms/Icon.jsx';
 import QuietText from '../atoms/QuietText.jsx';
@@ -17,6 +18,7 @@ export default function LinkRow({
   ...props
 }) {
   const { colors } = useTheme();
+  const titleLineLimit = useLineLimit(3);
   return (
     <TouchableRipple role="button" {...props}>
       <View style={[layout.row, styles.row]}>
@@ -24,7 +26,7 @@ export default function LinkRow({
         <View style={styles.texts}>
           <Text
             variant={picture ? 'titleMedium' : 'titleSmall'}
-            numberOfLines={3}
+            numberOfLines={titleLineLimit}
             style={danger && { color: colors.danger }}
           >
             {title}

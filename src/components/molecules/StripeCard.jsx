@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { spacing } from '../../core/theme.js';
+import useLineLimit from '../../core/useLineLimit.js';
 import layout from '../../styles/layout.js';
 import Badge from '../atoms/Badge.jsx';
 import Card from '../atoms/Card.jsx';
@@ -15,6 +16,8 @@ const MIN_TWO_COLUMN_WIDTH = 300;
  */
 export default function StripeCard({ tone = 'neutral', title, lines = [], badge, date, onPress, children }) {
   const { colors } = useTheme();
+  const titleLineLimit = useLineLimit(3);
+  const detailLineLimit = useLineLimit(2);
   const { width, fontScale } = useWindowDimensions();
   const isSingleColumn = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   const [firstLine, ...otherLines] = lines.filter(Boolean);
@@ -23,10 +26,10 @@ export default function StripeCard({ tone = 'neutral', title, lines = [], badge,
     <View style={styles.summary}>
       <View style={isSingleColumn ? styles.headerColumn : styles.headerRow}>
         <View style={styles.texts}>
-          <Text variant="titleMedium" numberOfLines={3}>
+          <Text variant="titleMedium" numberOfLines={titleLineLimit}>
             {title}
           </Text>
-          {firstLine && <QuietText numberOfLines={2}>{firstLine}</QuietText>}
+          {firstLine && <QuietText numberOfLines={detailLineLimit}>{firstLine}</QuietText>}
         </View>
         {Boolean(badge || date) && (
           <View style={isSingleColumn ? styles.statusRow : styles.statusColumn}>
@@ -40,7 +43,7 @@ export default function StripeCard({ tone = 'neutral', title, lines = [], badge,
         )}
       </View>
       {otherLines.map((line, index) => (
-        <QuietText key={index} numberOfLines={2}>
+        <QuietText key={index} numberOfLines={detailLineLimit}>
           {line}
         </QuietText>
       ))}

@@ -24,7 +24,7 @@ export default function SuggestionList({ label, icon, suggestions, onPick }) {
               <Text variant="titleSmall" numberOfLines={2}>
                 {suggestion.title}
               </Text>
-              {Boolean(suggestion.detail) && <QuietText numberOfLines={1}>{suggestion.detail}</QuietText>}
+              {Boolean(suggestion.detail) && <QuietText numberOfLines={2}>{suggestion.detail}</QuietText>}
             </View>
           </View>
         </TouchableRipple>

@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { radius, sizes, spacing } from '../../core/theme.js';
+import useLineLimit from '../../core/useLineLimit.js';
 import ErrorText from '../atoms/ErrorText.jsx';
 import IconButton from '../atoms/IconButton.jsx';
 import QuietText from '../atoms/QuietText.jsx';
@@ -8,6 +9,7 @@ import QuietText from '../atoms/QuietText.jsx';
 /** A photo in a grid, with its caption. Without `onRemove` it can only be opened. */
 export default function PhotoTile({ uri, label, caption, error, removeLabel, onOpen, onRemove }) {
   const { colors } = useTheme();
+  const captionLineLimit = useLineLimit(2);
   return (
     <View style={styles.tile}>
       <TouchableRipple
@@ -19,7 +21,7 @@ export default function PhotoTile({ uri, label, caption, error, removeLabel, onO
       >
         <Image aria-hidden source={uri ? { uri } : undefined} resizeMethod="resize" style={styles.picture} />
       </TouchableRipple>
-      {Boolean(caption) && <QuietText numberOfLines={2}>{caption}</QuietText>}
+      {Boolean(caption) && <QuietText numberOfLines={captionLineLimit}>{caption}</QuietText>}
       <ErrorText>{error}</ErrorText>
       {onRemove && (
         <View style={styles.corner}>

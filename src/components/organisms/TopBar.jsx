@@ -35,7 +35,7 @@ export default function TopBar({ title, subtitle, actions = [], onBack, onClose 
           {Boolean(subtitle) && (
             <Text
               variant="bodyMedium"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
               style={{ color: colors.onTopBarVariant }}
             >

@@ -1,5 +1,6 @@
+import { expect } from '@playwright/test';
 import { drawStroke, getSignaturePad, waitForPdf } from '../signing.js';
-import { BAKERY, FISH_MARKET, ROSTER, SIGNER_NAME } from './records.js';
+import { BAKERY, FIRST_SEQUENCE, FISH_MARKET, ROSTER, SETUP_CODE, SIGNER_NAME, TASKS } from './records.js';
 
 // A looping curve of `[x, y]` canvas fractions, which resembles handwriting.
 const SIGNATURE_POINTS = Array.from({ length: 36 }, (_, index) => [
@@ -47,9 +48,46 @@ export async function visitEditorModals({ checkpoint, getByKey, goBack, pressBut
   await checkpoint('photo-viewer', getByKey('button', 'signing.photo.mark'));
   await pressButton('signing.photo.mark');
   await checkpoint('photo-marker', getByKey('img', 'signing.marks.canvas'));
+  await drawStroke(getByKey('img', 'signing.marks.canvas'));
+  await expect(getByKey('button', 'common.undo')).toBeEnabled();
   await pressButton('common.close');
+  await checkpoint('marks-discard-dialog', getByKey('dialog', 'common.unsaved.title'));
+  await pressButton('common.unsaved.discard');
   await pressButton('common.done');
   await goBack();
+}
+
+async function discardDraft({ pressButton }) {
+  await pressButton('editor.discard.action');
+  await pressButton('editor.discard.confirm');
+}
+
+export async function visitTaskDraft(tour) {
+  const { checkpoint, getText, pressRow, t } = tour;
+  await pressRow(TASKS[0].customerName);
+  await checkpoint('editor-task-notes', getText(t('editor.taskNotes')));
+  await discardDraft(tour);
+}
+
+export async function visitContinuation(tour) {
+  const { checkpoint, dialog, getByKey, getText, goBack, phone, pressButton, pressRow, t } = tour;
+  const number = SETUP_CODE.prefix + FIRST_SEQUENCE;
+  await pressRow(number);
+  await pressButton('report.continue', { number });
+  await getByKey('textbox', 'editor.customer.name').fill(SIGNER_NAME);
+  await checkpoint('editor-continuation', getText(t('editor.customer.outcome.renamed', { name: BAKERY.name })));
+  await phone.getByRole('switch', { name: t('editor.continuation.corrects', { number }) }).click();
+  await checkpoint('continuation-replace-dialog', dialog);
+  await pressButton('common.cancel');
+
+  await phone.sql('PRAGMA query_only = true');
+  await getByKey('textbox', 'editor.customer.name').fill(BAKERY.name);
+  await checkpoint('editor-save-failed', getText(t('editor.save.failed')));
+  await goBack();
+  await checkpoint('editor-unsaved-dialog', dialog);
+  await pressButton('common.unsaved.stay');
+  await phone.sql('PRAGMA query_only = false');
+  await discardDraft(tour);
 }
 
 export async function visitSigning(tour) {

@@ -41,3 +41,22 @@ export async function visitRecoveryScreen({ checkpoint, getByKey, phone, pressBu
   // Metro's error overlay would intercept a click.
   await recoveryButton.press('Enter');
 }
+
+export async function visitDamagedRestore({ checkpoint, getText, phone, t }) {
+  const [{ pngPath }] = await phone.sql('SELECT pngPath FROM signatures JOIN report_summaries USING (reportId)');
+  await phone.writeFile(pngPath, []);
+  await phone.restart();
+  await checkpoint('home-restore-again', getText(t('backup.damaged.title')));
+}
+
+export async function visitStartFailure({ checkpoint, getByKey, phone }) {
+  const settingsJson = await phone.evaluate(() => localStorage.getItem('settings'));
+  const storeSettings = (text) => phone.evaluate((value) => localStorage.setItem('settings', value), text);
+  await storeSettings('invalid JSON');
+  await phone.restart();
+  const retryButton = getByKey('button', 'common.failure.start.action');
+  await checkpoint('start-failed', retryButton);
+  await storeSettings(settingsJson);
+  await retryButton.click();
+  await getByKey('button', 'home.newReport').waitFor();
+}

@@ -1,6 +1,12 @@
 import { visitCompanyDeletion, visitCompanyForm, visitCompanySwitcher, visitLinkedCompany } from './companySegments.js';
-import { visitEditorModals, visitNewDraft, visitSigning } from './editorSegments.js';
-import { visitBackendFailures, visitDeviceFailures, visitRecoveryScreen } from './failureSegments.js';
+import { visitContinuation, visitEditorModals, visitNewDraft, visitSigning, visitTaskDraft } from './editorSegments.js';
+import {
+  visitBackendFailures,
+  visitDamagedRestore,
+  visitDeviceFailures,
+  visitRecoveryScreen,
+  visitStartFailure,
+} from './failureSegments.js';
 import { visitAllReports, visitCustomers } from './historySegments.js';
 import { visitBackup, visitSettings } from './settingsSegments.js';
 import { visitEmptyScreens, visitRestoreAndScan } from './setupSegments.js';
@@ -21,7 +27,14 @@ export const SEGMENTS_BY_AREA = {
     visitCompanyForm,
     visitCompanyDeletion,
   ],
-  'editor and signing': [loadRecords, visitNewDraft, visitEditorModals, visitSigning],
+  'editor and signing': [
+    loadRecords,
+    visitNewDraft,
+    visitTaskDraft,
+    visitContinuation,
+    visitEditorModals,
+    visitSigning,
+  ],
   'history and failures': [
     loadRecords,
     visitCustomers,
@@ -30,5 +43,5 @@ export const SEGMENTS_BY_AREA = {
     visitDeviceFailures,
     visitRecoveryScreen,
   ],
-  'settings and backup': [loadRecords, visitSettings, visitBackup],
+  'settings and backup': [loadRecords, visitSettings, visitBackup, visitDamagedRestore, visitStartFailure],
 };

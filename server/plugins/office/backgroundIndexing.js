@@ -1,4 +1,5 @@
-const POLL_INTERVAL_MS = 5000;
+const POLL_INTERVAL_MS = 500;
+const RETRY_DELAY_MS = 5000;
 
 /** Indexes uploaded reports in the background, so that a page request rarely finds a backlog. */
 export default async function indexInBackground(app) {
@@ -7,13 +8,14 @@ export default async function indexInBackground(app) {
   let isClosing = false;
 
   async function runIndexing() {
-    let hasPending = false;
+    let delayMs = RETRY_DELAY_MS;
     try {
-      hasPending = await app.services.reportIndex.indexNextBatches();
+      const hasPending = await app.services.reportIndex.indexNextBatches();
+      delayMs = hasPending ? 0 : POLL_INTERVAL_MS;
     } catch (error) {
       app.log.error({ err: error }, 'report indexing failed');
     }
-    if (!isClosing) scheduleRun(hasPending ? 0 : POLL_INTERVAL_MS);
+    if (!isClosing) scheduleRun(delayMs);
   }
 
   function scheduleRun(delayMs) {

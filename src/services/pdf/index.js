@@ -17,7 +17,7 @@ const getSharePath = ({ id, customer }, label) =>
 
 /** Makes, keeps and shares PDFs. A signed report's PDF comes from its frozen document alone. */
 export default function createPdf(core) {
-  const { device, reports, signing } = core;
+  const { device, reports, restoreChecks, signing } = core;
   const { files, printer, sharing } = device;
   const enqueuePrint = createPrintQueue(device);
   const pdfStore = createPdfStore(core);
@@ -90,6 +90,7 @@ export default function createPdf(core) {
     },
 
     async share(reportId) {
+      if (await restoreChecks.hasDamagedImages(reportId)) throw new AppError('backup.damaged.report');
       const path = await ensurePdf(reportId);
       const { document } = await getSignedReport(reportId);
       const copy = getSharePath(document, document.number);

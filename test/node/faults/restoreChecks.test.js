@@ -87,6 +87,12 @@ test('a PDF that was printed from a damaged image is printed again after the rep
   assert.ok(!(await readPdf()).includes(truncatedBase64));
 });
 
+test('a report with a damaged image cannot be shared', async () => {
+  const { phone, report } = await restoreReports();
+  const damagedPhone = await cutPower(phone, report);
+  await assert.rejects(damagedPhone.pdf.share(report.id), { code: 'backup.damaged.report' });
+});
+
 test("erasing the damaged report's customer clears the warning", async () => {
   const { phone, report } = await restoreReports();
   const damagedPhone = await cutPower(phone, report);

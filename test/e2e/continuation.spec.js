@@ -36,6 +36,17 @@ test('history: a continuation copies the customer, work site and equipment, but 
   await expect(editor.field('description')).toHaveCount(0);
 });
 
+test('history: a continuation stops naming its report once the customer is cleared', async ({ phone }) => {
+  await getReportCard(phone, 'A2').click();
+  await phone.getByRole('button', { name: 'Continuation of A2' }).click();
+  const correctionSwitch = phone.getByRole('switch', { name: 'Corrects A2' });
+  await correctionSwitch.waitFor();
+
+  await editorOn(phone).button('customer.change').click();
+
+  await expect(correctionSwitch).toBeHidden();
+});
+
 test('correction: a continuation marked "Corrects" becomes a copy without signatures', async ({ phone }) => {
   await getReportCard(phone, 'A2').click();
   await phone.getByRole('button', { name: 'Continuation of A2' }).click();

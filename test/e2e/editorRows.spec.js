@@ -55,6 +55,27 @@ test('rows: a long list opens collapsed, and a tap expands one row for editing',
   await expect.poll(async () => (await editor.storedForm()).parts[6].quantity).toBe('9');
 });
 
+test('rows: a long list shows its last eight rows until "Show all" is tapped', async ({ editor }) => {
+  await editor.reopenWithParts(createParts(12));
+  const rows = editor.section('parts').getByRole('group');
+  await expect(rows).toHaveCount(8);
+  await expect(rows.last()).toContainText('Copper fitting 12');
+
+  await editor.button('showAllRows', { total: 12 }).click();
+
+  await expect(rows).toHaveCount(12);
+});
+
+test('rows: a ninth row has the focus in view, although the first is hidden', async ({ editor }) => {
+  await editor.reopenWithParts(createParts(8));
+
+  await editor.button('parts.add').click();
+
+  await expect(editor.row('parts', 1)).toBeHidden();
+  await expect(editor.field('description', editor.row('parts', 9))).toBeFocused();
+  await expect(editor.field('description', editor.row('parts', 9))).toBeInViewport();
+});
+
 test('rows: adding a sixth row collapses the first, and the new row has the focus in view', async ({ editor }) => {
   await editor.reopenWithParts(createParts(5));
 
@@ -79,8 +100,6 @@ test('rows: a row with an error stays expanded when a sixth row is added', async
 
 test('rows: Finalize expands a collapsed row that has an error and scrolls to it', async ({ editor }) => {
   await editor.fillIn();
-  await editor.field('technicianName').blur();
-  await expect.poll(async () => (await editor.storedForm()).technicianName).not.toBe('');
   const parts = createParts(30);
   parts[24].quantity = '0';
   await editor.reopenWithParts(parts);

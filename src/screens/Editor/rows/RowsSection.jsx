@@ -10,6 +10,9 @@ import useRows from '../../../hooks/editor/useRows.js';
 import FormSection from '../FormSection.jsx';
 import CollapsibleRow from './CollapsibleRow.jsx';
 
+// Earlier rows are mounted on request. They lengthen both the scroll to the signatures and each layout pass.
+const VISIBLE_ROW_COUNT = 8;
+
 /** A list of the form, rendered by `Row`. A new row starts as `blankRow`, with the focus in its first field. */
 export default function RowsSection({ list, icon, Row, getSummary, blankRow, children }) {
   const { t } = useTranslation();
@@ -19,6 +22,9 @@ export default function RowsSection({ list, icon, Row, getSummary, blankRow, chi
   const { expandedIds, expandRows } = useExpandedRows(list, ids);
   const isLocked = useIsLocked();
   const [added, setAdded] = useState(null);
+  const [isShowingAll, setIsShowingAll] = useState(false);
+  const isRowVisible = (id, index) =>
+    isShowingAll || index >= ids.length - VISIBLE_ROW_COUNT || expandedIds.includes(id);
 
   useEffect(() => {
     if (added) anchors.focus(added.path);
@@ -43,18 +49,26 @@ export default function RowsSection({ list, icon, Row, getSummary, blankRow, chi
 
   return (
     <FormSection name={list} icon={icon} isEmpty={ids.length === 0}>
-      {ids.map((id, index) => (
-        <CollapsibleRow
-          key={id}
-          list={list}
-          id={id}
-          index={index}
-          Row={Row}
-          getSummary={getSummary}
-          isExpanded={expandedIds.includes(id)}
-          expandRows={expandRows}
-        />
-      ))}
+      {!ids.every(isRowVisible) && (
+        <Button kind="text" icon="unfold-more-horizontal" onPress={() => setIsShowingAll(true)}>
+          {t('editor.showAllRows', { total: ids.length })}
+        </Button>
+      )}
+      {ids.map(
+        (id, index) =>
+          isRowVisible(id, index) && (
+            <CollapsibleRow
+              key={id}
+              list={list}
+              id={id}
+              index={index}
+              Row={Row}
+              getSummary={getSummary}
+              isExpanded={expandedIds.includes(id)}
+              expandRows={expandRows}
+            />
+          ),
+      )}
       {!isLocked && addControls}
     </FormSection>
   );

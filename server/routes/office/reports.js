@@ -37,7 +37,7 @@ export default async function reportRoutes(app) {
       exactMatch,
       customer,
       errors,
-      unexportedCount: totalsAfterExport?.openCount,
+      unexportedCount: totalsAfterExport?.openCount ?? 0,
       dateRanges: getDateRanges(request.company.timeZone),
     });
   });

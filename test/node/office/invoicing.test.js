@@ -145,6 +145,12 @@ test('"mark all" skips an unexported report after an export of other reports', a
   assert.deepEqual(await office.listNumbers({ invoicing: 'open' }), ['A1-4']);
 });
 
+test('"mark all" is not offered if only unexported reports remain', async () => {
+  const office = await createOfficeWithUnexportedReport();
+  await office.postForm(await getMarkAllUrl(office, { invoicing: 'open' }));
+  assert.doesNotMatch((await office.searchReports({ invoicing: 'open' })).text, /Mark the exported reports/);
+});
+
 test('"mark all" asks for an export if only unexported reports remain', async () => {
   const office = await createOfficeWithUnexportedReport();
   const markAllUrl = await getMarkAllUrl(office, { invoicing: 'open' });

@@ -74,7 +74,11 @@ export async function confirmCode(tx, { backend, device, pendingCodes }, code, c
   const match = await matchOf(tx, code);
   const company = match && !match.needsConfirmation ? match.company : null;
   if (backend.hasAddress && replacesWorkingToken(code, company)) {
-    await tx.update('companies', company.id, { portalEnabled: choices.uploads ?? company.portalEnabled });
+    await tx.update('companies', company.id, {
+      portalEnabled: choices.uploads ?? company.portalEnabled,
+      // A prefix that the office has not granted to this phone may be another phone's, so the rescan replaces it.
+      prefix: company.grantedPrefix ?? code.prefix,
+    });
     await pendingCodes.add(company.id, code);
     return company.id;
   }
@@ -84,7 +88,7 @@ export async function confirmCode(tx, { backend, device, pendingCodes }, code, c
   return id;
 }
 
-/** Resolves to what became of a confirmed code: 'stored', 'pending' or 'discarded'. */
+/** Resolves to the status of a confirmed code: 'stored', 'pending' or 'discarded'. */
 export async function getCodeStatus({ database, pendingCodes }, companyId, { portalToken }) {
   // Read first, because an accepted code is stored before it leaves the queue.
   const isPending = (await pendingCodes.list(companyId)).some((code) => code.portalToken === portalToken);

@@ -54,6 +54,13 @@ test('a new code scanned offline delivers the waiting reports on reconnection', 
   assert.equal(await phone.getUploadState(report), 'done');
 });
 
+test("a colleague's code that is corrected offline does not lend its prefix", async (t) => {
+  const { phone, office, code: colleagueCode } = await startUnlinkedPhone(t);
+  const ownCode = office.issueCode(office.addTechnician('Άννα Δοκιμής'));
+  await scanOffline(phone, colleagueCode, ownCode);
+  assert.equal(await phone.getNextNumber(phone.settings.get().activeCompanyId), `${ownCode.prefix}1`);
+});
+
 test('a pending code survives a restart', async (t) => {
   const { phone, office, technician, companyId } = await startLinkedPhone(t);
   await scanOffline(phone, office.issueCode(technician));

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import AppError from '../../helpers/AppError.js';
 import { readCompany } from '../companies/companyRows.js';
-import { findFormCustomer } from '../customers/formCustomer.js';
 import { formContent } from './formContent.js';
+import { readCaseLink } from './readCaseLink.js';
 
 /** The images that a draft would be printed with. Until the customer signs, the logo is the company's own file. */
 export const draftImages = ({ isLocked, logoPath, company, form, signatures }) => ({
@@ -10,23 +10,6 @@ export const draftImages = ({ isLocked, logoPath, company, form, signatures }) =
   photos: form.photos.map(({ id, path, printPath, width, height }) => ({ id, path, printPath, width, height })),
   signatures: { customer: signatures.customer?.pngPath ?? null, technician: signatures.technician?.pngPath ?? null },
 });
-
-/** Resolves to the draft's `{ caseId, caseTitle, previous }`. */
-async function readCaseLink(tx, { id, companyId, caseId, caseTitle, previousReportId, taskId, isCorrection, form }) {
-  const row = await tx.first(
-    `SELECT id, number, visitId, revision, isReplaced, customerId
-     FROM reports JOIN report_summaries ON reportId = id WHERE id = ?`,
-    [previousReportId],
-  );
-  if (!row) return { caseId, caseTitle, previous: null };
-  const { isReplaced, customerId, ...previous } = row;
-  const formCustomer = await findFormCustomer(tx, companyId, form);
-  // Details that match no stored customer are an edit of the picked one, such as a corrected name.
-  const isSameCustomer = (formCustomer?.id ?? form.customerId) === customerId;
-  // A continuation that was changed to another customer opens a new case. A task's case is set by the office.
-  if (!isSameCustomer && !isCorrection && !taskId) return { caseId: id, caseTitle: null, previous: null };
-  return { caseId, caseTitle, previous: { ...previous, canBeCorrected: !isReplaced } };
-}
 
 /** Equal for two forms that give the same report, such as with the times `1230` and `12:30`. */
 const serializeContent = (form) => JSON.stringify([formContent(form), form.photos.map(({ path }) => path)]);

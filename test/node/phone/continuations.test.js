@@ -20,3 +20,16 @@ for (const [editName, [originalCustomer, editedCustomer]] of Object.entries(CUST
     assert.deepEqual(document.previous, { id, number });
   });
 }
+
+test('a continuation that is typed over with another business opens a new case', async () => {
+  const phone = await startPhone();
+  const bakery = { name: 'Φούρνος', address: 'Οδός 1', vatNumber: '999000020' };
+  const butcher = { name: 'Κρεοπωλείο', address: 'Οδός 2', vatNumber: '099900015' };
+  const { id } = await phone.writeReport(await phone.addCompany(), { customer: bakery });
+
+  const continuation = await phone.finish(await phone.drafts.continueFrom(id), { customer: butcher });
+
+  const { document } = await phone.reports.get(continuation.id);
+  assert.equal(document.case.id, continuation.id);
+  assert.equal(document.previous, null);
+});

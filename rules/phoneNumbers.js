@@ -1,11 +1,13 @@
-const NEXT_DIGIT = String.raw`(?:[\s()./-]{0,3}\d)`;
+const SEPARATORS = String.raw`[\s()./\u2010-\u2015-]*`;
+const NEXT_DIGIT = String.raw`(?:${SEPARATORS}\d)`;
 // A Greek number has ten digits, so it ends there even if only a space separates it from the next one.
-const GREEK_NUMBER = String.raw`(?:(?:\+|00)30[\s().-]{0,3})?[26]${NEXT_DIGIT}{9}(?!\d)`;
-// With fewer than five digits it is an extension.
-const OTHER_NUMBER = String.raw`\+?\d${NEXT_DIGIT}{4,}`;
+const GREEK_NUMBER = String.raw`(?:(?:\+|00)?30${SEPARATORS})?[26]${NEXT_DIGIT}{9}(?!\d)`;
+// Fewer than nine digits beside a number are an extension or opening hours.
+const OTHER_NUMBER = String.raw`\+?\d${NEXT_DIGIT}{8,}`;
 const PHONE_NUMBER = new RegExp(String.raw`\(?(?:${GREEK_NUMBER}|${OTHER_NUMBER})`, 'g');
 
-const removeFormatting = (text) => text.replace(/[^\d+]/g, '');
+// A spreadsheet drops the plus sign of a country code.
+const toDialableNumber = (text) => text.replace(/[^\d+]/g, '').replace(/^30(?=\d{10}$)/, '+30');
 
 /**
  * Splits a phone field, which may hold several numbers and notes, into `{ number, label }` entries. `number` can be
@@ -14,9 +16,9 @@ const removeFormatting = (text) => text.replace(/[^\d+]/g, '');
 export function parsePhoneNumbers(text) {
   if (!text) return [];
   const matches = [...text.matchAll(PHONE_NUMBER)];
-  if (matches.length === 0) return [{ number: removeFormatting(text), label: text }];
+  if (matches.length === 0) return [{ number: toDialableNumber(text), label: text }];
   return matches.map((match, index) => ({
-    number: removeFormatting(match[0]),
+    number: toDialableNumber(match[0]),
     label: text.slice(index === 0 ? 0 : match.index, matches[index + 1]?.index).replace(/[\s,;/-]+$/, ''),
   }));
 }

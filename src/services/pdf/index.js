@@ -44,7 +44,10 @@ export default function createPdf(core) {
 
   const renderSignedHtml = async (reportId) => renderHtml(await getSignedReport(reportId));
 
-  const printAndStore = (reportId, html) => printHtml(html, (uri) => pdfStore.storePdf(reportId, uri));
+  async function printAndStore(reportId, html) {
+    await restoreChecks.requireIntactImages(reportId);
+    return printHtml(html, (uri) => pdfStore.storePdf(reportId, uri));
+  }
 
   const findOrPrint = async (reportId, getHtml) =>
     (await pdfStore.findPdf(reportId)) ?? printAndStore(reportId, await getHtml());
@@ -90,7 +93,6 @@ export default function createPdf(core) {
     },
 
     async share(reportId) {
-      if (await restoreChecks.hasDamagedImages(reportId)) throw new AppError('backup.damaged.report');
       const path = await ensurePdf(reportId);
       const { document } = await getSignedReport(reportId);
       const copy = getSharePath(document, document.number);

@@ -2,6 +2,7 @@
 // therefore journals only a checklist of their sizes, which is compared with the files after the next start.
 
 import { strFromU8, strToU8 } from 'fflate';
+import AppError from '../../helpers/AppError.js';
 import { createProgress } from '../backup/progress.js';
 import { isFlushed, journalFiles } from './fileJournal.js';
 
@@ -16,10 +17,10 @@ export function createRestoreChecks({ database, device }) {
     const text = strFromU8(await files.read(path));
     try {
       const { backup, writtenAtMs, images } = JSON.parse(text);
-      return { path, backup, isFinal: isFlushed(device, writtenAtMs), unverifiedImages: new Map(images) };
+      return { path, backup, canDelete: isFlushed(device, writtenAtMs), unverifiedImages: new Map(images) };
     } catch {
       // The journal repairs every committed checklist, so the page of a truncated one was never stored.
-      return { path, isFinal: true, unverifiedImages: new Map() };
+      return { path, canDelete: true, unverifiedImages: new Map() };
     }
   }
 
@@ -34,19 +35,25 @@ export function createRestoreChecks({ database, device }) {
 
   const getChecklists = () => (checklistsPromise ??= readChecklists());
 
-  async function hasTruncatedFile(images) {
-    for (const { path, size } of images) {
-      if (!(await files.exists(path)) || (await files.size(path)) < size) return true;
+  async function findTruncatedPaths({ unverifiedImages }, reportId) {
+    const truncatedPaths = [];
+    for (const { path, size } of unverifiedImages.get(reportId) ?? []) {
+      if (!(await files.exists(path)) || (await files.size(path)) < size) truncatedPaths.push(path);
     }
-    return false;
+    return truncatedPaths;
   }
 
   /** A report that is intact or erased leaves `unverifiedImages`, so it is not examined again. */
-  async function isDamaged({ unverifiedImages }, reportId) {
-    const isTruncated = await hasTruncatedFile(unverifiedImages.get(reportId) ?? []);
+  async function isDamaged(checklist, reportId) {
+    const isTruncated = (await findTruncatedPaths(checklist, reportId)).length > 0;
     if (isTruncated && (await database.first('SELECT 1 FROM reports WHERE id = ?', [reportId]))) return true;
-    unverifiedImages.delete(reportId);
+    checklist.unverifiedImages.delete(reportId);
     return false;
+  }
+
+  async function listDamagedPaths(reportId) {
+    const checklists = [...(await getChecklists())];
+    return (await Promise.all(checklists.map((checklist) => findTruncatedPaths(checklist, reportId)))).flat();
   }
 
   return {
@@ -60,11 +67,10 @@ export function createRestoreChecks({ database, device }) {
       await journalFiles(tx, device, [path]);
     },
 
-    async hasDamagedImages(reportId) {
-      for (const checklist of await getChecklists()) {
-        if (await isDamaged(checklist, reportId)) return true;
-      }
-      return false;
+    listDamagedPaths,
+
+    async requireIntactImages(reportId) {
+      if ((await listDamagedPaths(reportId)).length > 0) throw new AppError('backup.damaged.report');
     },
 
     /** Resolves to the `{ createdAt, part }` of a backup to restore again, or null. A single zip has a null `part`. */
@@ -78,7 +84,7 @@ export function createRestoreChecks({ database, device }) {
         }
         checklists.delete(checklist);
         // A checklist that cannot be deleted is only verified again after the next start.
-        if (checklist.isFinal) await files.remove(checklist.path).catch(() => {});
+        if (checklist.canDelete) await files.remove(checklist.path).catch(() => {});
       }
       return null;
     },

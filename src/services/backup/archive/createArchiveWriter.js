@@ -37,9 +37,9 @@ export function createArchiveWriter(zip, files) {
     }
   }
 
-  /** Returns the file's digest, or null if it is missing from the phone. */
-  async function addFile({ path, name }) {
-    const bytes = await readFileIfExists(path);
+  /** Returns the file's digest, or null if it is missing from the phone or is one of `damagedPaths`. */
+  async function addFile({ path, name }, damagedPaths) {
+    const bytes = damagedPaths.includes(path) ? null : await readFileIfExists(path);
     if (!bytes) {
       missingFileCount += 1;
       return null;
@@ -49,9 +49,9 @@ export function createArchiveWriter(zip, files) {
   }
 
   /** Adds the files of `record`. Returns its JSON, with their digests by path. */
-  async function addRecordFiles(kind, record) {
+  async function addRecordFiles(kind, record, damagedPaths = []) {
     const digests = [];
-    for (const file of listFiles(kind, record)) digests.push([file.path, await addFile(file)]);
+    for (const file of listFiles(kind, record)) digests.push([file.path, await addFile(file, damagedPaths)]);
     return JSON.stringify(digests.length > 0 ? { ...record, digests: Object.fromEntries(digests) } : record);
   }
 
@@ -62,8 +62,8 @@ export function createArchiveWriter(zip, files) {
   }
 
   return {
-    async add(kind, record) {
-      const json = await addRecordFiles(kind, record);
+    async add(kind, record, { damagedPaths } = {}) {
+      const json = await addRecordFiles(kind, record, damagedPaths);
       const page = (openPages[kind] ??= { records: [], length: 0 });
       page.records.push(json);
       page.length += json.length;

@@ -13,15 +13,13 @@ export async function repairImages({ archive, device: { files }, reports }, arch
     const localSize = (await files.exists(file.path)) ? await files.size(file.path) : 0;
     if (localSize >= file.digest.size) continue;
 
-    const { images, pdfPath } = await reports.get(archivedReport.document.id);
+    const { images } = await reports.get(archivedReport.document.id);
     const archivedBytes = await archive.readFile(file);
     const localBytes = localSize > 0 ? await files.read(file.path) : [];
     // A block that never reached the disk reads as zeros.
     const isTruncated = localBytes.every((byte, index) => byte === archivedBytes[index] || byte === 0);
     if (!isTruncated || !imagePaths(images).includes(file.path)) continue;
 
-    // The PDF may have been printed from the damaged image. A missing one is printed again before any use.
-    if (pdfPath) await files.remove(pdfPath);
     await files.write(file.path, archivedBytes);
     repairedFiles.push(file);
   }

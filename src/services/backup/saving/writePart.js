@@ -24,7 +24,7 @@ async function readWithPdf({ database, pdf }, id) {
 
 /** Adds drafts and reports in the order that they were stored, from `after` until the part is full. */
 async function addReports(core, { archive, isFull, after, advance }) {
-  const { database } = core;
+  const { database, restoreChecks } = core;
   const getPdfName = createPdfNamer(await database.all('SELECT id, name FROM companies'));
   const added = { after, reports: 0, drafts: 0, unprinted: 0, lastReportId: null };
   for (;;) {
@@ -42,7 +42,8 @@ async function addReports(core, { archive, isFull, after, advance }) {
         added.drafts += 1;
       } else if (report) {
         const contentChecksum = getContentChecksum(report.document);
-        await archive.add('reports', { ...report, contentChecksum, pdfName: getPdfName(report) });
+        const damagedPaths = await restoreChecks.listDamagedPaths(id);
+        await archive.add('reports', { ...report, contentChecksum, pdfName: getPdfName(report) }, { damagedPaths });
         added.reports += 1;
         added.unprinted += Number(!report.pdfPath);
         added.lastReportId = id;

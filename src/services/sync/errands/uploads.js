@@ -1,4 +1,3 @@
-import AppError from '../../../helpers/AppError.js';
 import { recordRefusal, refusalOf } from './refusals.js';
 
 // A missing token, a removed company or switching uploads off pauses a report. It stays owed.
@@ -9,7 +8,7 @@ const SENDABLE = `FROM reports JOIN companies ON companies.id = companyId
 export function uploads({ backend, database, device: { files }, pdf, reports, restoreChecks }) {
   async function partsOf(id) {
     // The office keeps the first files that it receives for a report.
-    if (await restoreChecks.hasDamagedImages(id)) throw new AppError('backup.damaged.report');
+    await restoreChecks.requireIntactImages(id);
     const pdfPath = await pdf.ensure(id);
     const { document, images } = await reports.get(id);
     const photoPart = ({ path }, index) =>

@@ -17,7 +17,7 @@ export default function createFormStore(drafts, { form, ...facts }) {
     activePath: null,
     isAddingPhotos: false,
     isGone: false,
-    // True from leaving the screen until the next reload, since another screen can sign and lock the draft.
+    // True from leaving the screen until the reload on return, since another screen can sign and lock the draft.
     isStale: false,
   }));
   const { getState, setState } = store;
@@ -64,9 +64,9 @@ export default function createFormStore(drafts, { form, ...facts }) {
     update,
     set: (path, value) => update((values) => setIn(values, path, value)),
     type: (path, value) => update((values) => setIn(values, path, value), path),
-    reload: () => reloadMutex.runExclusive(read).finally(() => setState({ isStale: false })),
+    reload: () => reloadMutex.runExclusive(read),
 
-    /** Answers whether everything typed is now on disk. */
+    /** Resolves to whether `values` is stored. */
     save,
 
     /** Saves after pending input (dictation, photos) and a pending reload have reached the form. */

@@ -14,8 +14,14 @@ export default function useAutoReload(store) {
 
   useFocusEffect(
     useCallback(() => {
-      if (store.getState().isStale) reloadDraft();
-      return () => store.setState({ isStale: true });
+      let isFocused = true;
+      if (store.getState().isStale) {
+        reloadDraft().then(() => isFocused && store.setState({ isStale: false }));
+      }
+      return () => {
+        isFocused = false;
+        store.setState({ isStale: true });
+      };
     }, [store, reloadDraft]),
   );
 

@@ -139,7 +139,7 @@ test('the toast after a scan stays above the buttons of the Companies tab', asyn
   await getButton(phone, 'Scan QR code').click();
   await pickGalleryImage(phone, await renderSetupCode(office.code));
   await getButton(phone, 'Confirm').waitFor();
-  // With the clock paused the toast cannot expire, and its animation advances only in `runFor`.
+  // With the clock paused, the toast's animation and timeout advance only in `runFor`.
   await phone.clock.pauseAt(Date.now() + 60_000);
 
   await getButton(phone, 'Confirm').click();
@@ -147,8 +147,9 @@ test('the toast after a scan stays above the buttons of the Companies tab', asyn
   await toast.waitFor();
   await getButton(phone, 'Scan QR code').waitFor();
 
+  await phone.clock.runFor(1000);
   await expect(async () => {
-    await phone.clock.runFor(100);
+    await phone.clock.runFor(20);
     const toastBox = await toast.boundingBox();
     const buttonBox = await getButton(phone, 'Scan QR code').boundingBox();
     // The bar's border and padding, and the toast's margin.

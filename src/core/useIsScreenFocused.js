@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
 /** Like `useIsFocused`, but also usable in a dialog, which Paper renders outside every screen. */
-export default function useIsInView() {
+export default function useIsScreenFocused() {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (listener) => {

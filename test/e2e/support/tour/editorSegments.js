@@ -102,8 +102,10 @@ export async function visitSigning(tour) {
   const portrait = phone.viewportSize();
   const signaturePad = getSignaturePad(phone, language);
   await checkpoint('signature-portrait', signaturePad);
-  await phone.setViewportSize({ width: portrait.height, height: portrait.width });
   await getByKey('textbox', 'signing.signature.name').fill(SIGNER_NAME);
+  await phone.setViewportSize({ width: portrait.height, height: portrait.width });
+  // The landscape layout remounts the name field and the pad, so input must wait for it.
+  await expect.poll(async () => (await signaturePad.boundingBox())?.width).toBeGreaterThan(portrait.width);
   await drawStroke(signaturePad, SIGNATURE_POINTS);
   await checkpoint('signature-landscape', signaturePad);
   await pressButton('common.save');

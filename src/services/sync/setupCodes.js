@@ -74,11 +74,9 @@ export async function confirmCode(tx, { backend, device, pendingCodes }, code, c
   const match = await matchOf(tx, code);
   const company = match && !match.needsConfirmation ? match.company : null;
   if (backend.hasAddress && replacesWorkingToken(code, company)) {
-    await tx.update('companies', company.id, {
-      portalEnabled: choices.uploads ?? company.portalEnabled,
-      // A prefix that the office has not granted to this phone may be another phone's, so the rescan replaces it.
-      prefix: company.grantedPrefix ?? code.prefix,
-    });
+    // A prefix that the office has not granted to this phone may be another phone's, so the rescan replaces it.
+    const { portalEnabled, prefix } = columnsOf(code, company, choices.uploads);
+    await tx.update('companies', company.id, { portalEnabled, prefix });
     await pendingCodes.add(company.id, code);
     return company.id;
   }

@@ -28,8 +28,9 @@ export default function useAutoReload(store) {
   // A continuation leaves its case when it is changed to another customer.
   useEffect(
     () =>
-      store.subscribe(({ savedValues }, previousState) => {
-        if (savedValues.customerId !== previousState.savedValues.customerId) reloadDraft();
+      store.subscribe(({ draft, savedValues }, previousState) => {
+        const hasCustomerChanged = savedValues.customerId !== previousState.savedValues.customerId;
+        if (draft.previousReportId && hasCustomerChanged) reloadDraft();
       }),
     [store, reloadDraft],
   );

@@ -1,3 +1,5 @@
+import { CHECKLISTS_DIRECTORY } from '../../src/services/storage/createRestoreChecks.js';
+
 const byContent = (one, other) => (JSON.stringify(one) < JSON.stringify(other) ? -1 : 1);
 
 /** Every row of every table, by the table's name. */
@@ -9,9 +11,11 @@ export async function storedRows({ database }) {
   return rows;
 }
 
+export const isRestoreChecklist = (path) => path.startsWith(`${CHECKLISTS_DIRECTORY}/`);
+
 /** Every file, by its path, except the cache and the checklists of a restore. */
 export const storedFiles = ({ device }) =>
-  new Map([...device.files.stored].filter(([path]) => !/^(cache|restores)\//.test(path)));
+  new Map([...device.files.stored].filter(([path]) => !path.startsWith('cache/') && !isRestoreChecklist(path)));
 
 export const storedData = async (phone) => ({
   rows: await storedRows(phone),

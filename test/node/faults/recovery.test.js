@@ -4,7 +4,7 @@ import describeError from '../../../src/helpers/describeError.js';
 import { backUp, restore } from '../../support/backup.js';
 import { withPopulatedApp } from '../../support/faults/faultRunner.js';
 import { LOGO_PNG, startPhone } from '../../support/phone.js';
-import { storedFiles } from '../../support/storedData.js';
+import { isRestoreChecklist } from '../../support/storedData.js';
 
 const FULL_DISK = { mode: 'diskFull', writeIndex: 0 };
 
@@ -79,5 +79,5 @@ test('stale trash entries of an erased company do not delete its restored files'
   await restore(phone, archives);
   await phone.restart();
 
-  assert.deepEqual([...storedFiles(phone).keys()].sort(), expectedPaths);
+  assert.deepEqual([...files.stored.keys()].filter((path) => !isRestoreChecklist(path)).sort(), expectedPaths);
 });

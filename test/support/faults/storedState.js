@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { reportSchema } from '@fieldslip/rules';
-import { CHECKLISTS_DIRECTORY } from '../../../src/services/storage/createRestoreChecks.js';
-import { storedRows } from '../storedData.js';
+import { isRestoreChecklist, storedRows } from '../storedData.js';
 
 const FILE_PATH = /\b(reports|logos|settings)\/[\w./-]+\.(jpg|png|pdf)/g;
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -35,7 +34,7 @@ export async function readState(phone) {
 export async function assertNoOrphanedFiles(phone) {
   const referencedPaths = new Set((await serializeRows(phone)).join('\n').match(FILE_PATH));
   const orphanedPaths = [...phone.device.files.stored.keys()].filter(
-    (path) => !referencedPaths.has(path) && !path.startsWith(`${CHECKLISTS_DIRECTORY}/`),
+    (path) => !referencedPaths.has(path) && !isRestoreChecklist(path),
   );
   assert.deepEqual(orphanedPaths, []);
 }

@@ -5,6 +5,7 @@ import Button from '../../components/atoms/Button.jsx';
 import QuietText from '../../components/atoms/QuietText.jsx';
 import Notice from '../../components/molecules/Notice.jsx';
 import SectionCard from '../../components/molecules/SectionCard.jsx';
+import isSinglePartBackup from '../../helpers/isSinglePartBackup.js';
 import Screen from '../Screen.jsx';
 import Figures from './Figures.jsx';
 
@@ -30,7 +31,9 @@ export default function PartReady({ saving: { part: written, share, confirm, clo
   return (
     <Screen title={t('settings.backup.title')} footer={footer}>
       <SectionCard
-        title={part === 1 && isLastPart ? t('backup.ready.title') : t('backup.ready.partTitle', { part })}
+        title={
+          isSinglePartBackup({ part, isLastPart }) ? t('backup.ready.title') : t('backup.ready.partTitle', { part })
+        }
         icon="archive-check-outline"
       >
         <QuietText>{fileName}</QuietText>

@@ -3,7 +3,8 @@
 
 import { strFromU8, strToU8 } from 'fflate';
 import AppError from '../../helpers/AppError.js';
-import { createProgress } from '../backup/progress.js';
+import isSinglePartBackup from '../../helpers/isSinglePartBackup.js';
+import { createProgress } from '../../helpers/progress.js';
 import { isFlushed, journalFiles } from './fileJournal.js';
 
 export const CHECKLISTS_DIRECTORY = 'restores';
@@ -61,7 +62,7 @@ export function createRestoreChecks({ database, device }) {
     async addChecklist(tx, { createdAt, part, isLastPart }, imagesByReportId) {
       if (imagesByReportId.size === 0) return;
       const path = `${CHECKLISTS_DIRECTORY}/${device.newId()}.json`;
-      const backup = { createdAt, part: part === 1 && isLastPart ? null : part };
+      const backup = { createdAt, part: isSinglePartBackup({ part, isLastPart }) ? null : part };
       const checklist = { backup, writtenAtMs: device.now().getTime(), images: [...imagesByReportId] };
       await files.write(path, strToU8(JSON.stringify(checklist)));
       await journalFiles(tx, device, [path]);

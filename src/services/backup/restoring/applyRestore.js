@@ -1,7 +1,7 @@
+import { createProgress } from '../../../helpers/progress.js';
 import { HAS_CLASH } from '../../history/summaries.js';
 import { readArchive } from '../archive/readArchive.js';
 import { addPlainRows } from '../plainRows.js';
-import { createProgress } from '../progress.js';
 import { restoreCompanies } from './restoreCompanies.js';
 import { restoreDrafts } from './restoreDrafts.js';
 import { restoreReports } from './restoreReports.js';

@@ -1,7 +1,7 @@
+import { createProgress } from '../../../helpers/progress.js';
 import { matchCompany } from '../../companies/companyRows.js';
 import { checkArchive } from '../archive/checkArchive.js';
 import { readArchive } from '../archive/readArchive.js';
-import { createProgress } from '../progress.js';
 import { prefixAfterMerge } from './restoreCompanies.js';
 
 const newestFirst = (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt) || one.part - other.part;

@@ -1,9 +1,10 @@
 import { toTimestamp } from '@fieldslip/rules';
+import isSinglePartBackup from '../../../helpers/isSinglePartBackup.js';
+import { createProgress } from '../../../helpers/progress.js';
 import { SHARE_FOLDER } from '../../storage/createTrash.js';
 import { createArchiveWriter } from '../archive/createArchiveWriter.js';
 import { getContentChecksum, PART_BYTES } from '../archive/layout.js';
 import { forEachPlainRow } from '../plainRows.js';
-import { createProgress } from '../progress.js';
 import { writeZip } from '../zip/writeZip.js';
 import { createPdfNamer } from './pdfNames.js';
 import { readCompanies, readDraftRecord, readReportRecord } from './readRecords.js';
@@ -12,7 +13,7 @@ const OUTGOING_FOLDER = `${SHARE_FOLDER}/backup`;
 const ID_BATCH_SIZE = 200;
 
 function fileNameOf({ createdAt, part, isLastPart }) {
-  const suffix = part === 1 && isLastPart ? '' : `-part-${part}`;
+  const suffix = isSinglePartBackup({ part, isLastPart }) ? '' : `-part-${part}`;
   return `Fieldslip-backup-${createdAt.slice(0, 10)}${suffix}.zip`;
 }
 

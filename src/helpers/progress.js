@@ -1,4 +1,4 @@
-import AppError from '../../helpers/AppError.js';
+import AppError from './AppError.js';
 
 const PAUSE_EVERY_MS = 100;
 

@@ -1,0 +1,3 @@
+export default function isSinglePartBackup({ part, isLastPart }) {
+  return part === 1 && isLastPart;
+}
